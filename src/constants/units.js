@@ -1,0 +1,9 @@
+export const MS_PER_SECOND = 1000;
+export const SECONDS_PER_MINUTE = 60;
+export const SECONDS_PER_HOUR = 3600;
+export const MS_PER_MINUTE = SECONDS_PER_MINUTE * MS_PER_SECOND;
+export const MS_PER_HOUR = SECONDS_PER_HOUR * MS_PER_SECOND;
+
+export const METERS_PER_MILE = 1609.344;
+export const MM_PER_MILE = 1609344;
+export const MPS_PER_MPH = METERS_PER_MILE / SECONDS_PER_HOUR;
