@@ -1,6 +1,5 @@
 // Must precede every import that reaches uuid.
 import 'react-native-get-random-values';
-import React from 'react';
 import {AppRegistry} from 'react-native';
 import {App} from './App';
 import {name as appName} from './app.json';

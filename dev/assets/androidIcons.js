@@ -1,10 +1,13 @@
+import {LAUNCH_MARK_SIZE} from '../../src/assets/icons/brandMark';
 import {ANDROID_RESOURCE_DIRECTORY} from '../native/projectPaths';
 import {buildMarkSvg, buildMarkVectorDrawable} from './markArtwork';
 import {writeAsset} from './writeAsset';
 
 // Adaptive icons and splash icons both show only their central two thirds.
-const VECTOR_MARK_RATIO = 48 / 108;
-const VECTOR_SIZES_DP = {ic_launcher_foreground: 108, launch_mark: 288};
+const VECTOR_SIZES = {
+  ic_launcher_foreground: {sizeDp: 108, markSizeDp: 48},
+  launch_mark: {sizeDp: 288, markSizeDp: LAUNCH_MARK_SIZE},
+};
 
 // Bitmap icons serve Android 7, which has no adaptive icons.
 const BITMAP_MARK_RATIO = 0.7;
@@ -18,11 +21,11 @@ const BITMAP_SIZES_PX = {
 };
 
 export const writeAndroidIcons = async renderPng => {
-  for (const [name, sizeDp] of Object.entries(VECTOR_SIZES_DP)) {
+  for (const [name, sizes] of Object.entries(VECTOR_SIZES)) {
     writeAsset(
       ANDROID_RESOURCE_DIRECTORY,
       `drawable/${name}.xml`,
-      buildMarkVectorDrawable({markRatio: VECTOR_MARK_RATIO, sizeDp}),
+      buildMarkVectorDrawable(sizes),
     );
   }
   for (const [name, cornerRatio] of Object.entries(BITMAP_CORNER_RATIOS)) {

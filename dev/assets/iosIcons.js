@@ -1,9 +1,9 @@
+import {LAUNCH_MARK_SIZE} from '../../src/assets/icons/brandMark';
 import {IOS_ASSET_CATALOG_DIRECTORY} from '../native/projectPaths';
 import {buildMarkSvg} from './markArtwork';
 import {writeAsset} from './writeAsset';
 
 const APP_ICON_MARK_RATIO = 0.68;
-const LAUNCH_MARK_SIZE_PT = 128;
 
 const createIconSlot = (idiom, sizePt, scale) => ({
   filename: `icon-${sizePt}@${scale}x.png`,
@@ -24,7 +24,7 @@ const LAUNCH_MARK_SLOTS = [2, 3].map(scale => ({
   filename: `launch-mark@${scale}x.png`,
   idiom: 'universal',
   scale: `${scale}x`,
-  sizePx: LAUNCH_MARK_SIZE_PT * scale,
+  sizePx: LAUNCH_MARK_SIZE * scale,
 }));
 
 export const writeIosIcons = async renderPng => {

@@ -1,4 +1,3 @@
-import React from 'react';
 import Svg, {Path} from 'react-native-svg';
 import {BRAND_MARK_PATH, BRAND_MARK_SIZE} from './brandMark';
 

@@ -1,6 +1,9 @@
 /** Width and height of the coordinate space of BRAND_MARK_PATH. */
 export const BRAND_MARK_SIZE = 100;
 
+/** Size in points of the mark on the launch screens. */
+export const LAUNCH_MARK_SIZE = 120;
+
 const CASE =
   'M50 15A42 42 0 1 1 50 99A42 42 0 1 1 50 15Z' +
   'M50 24.5A32.5 32.5 0 1 0 50 89.5A32.5 32.5 0 1 0 50 24.5Z';

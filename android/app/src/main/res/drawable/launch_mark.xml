@@ -2,11 +2,11 @@
 <vector xmlns:android="http://schemas.android.com/apk/res/android"
     android:width="288dp"
     android:height="288dp"
-    android:viewportWidth="225"
-    android:viewportHeight="225">
+    android:viewportWidth="240"
+    android:viewportHeight="240">
     <group
-        android:translateX="62.5"
-        android:translateY="62.5">
+        android:translateX="70"
+        android:translateY="70">
         <path
             android:fillColor="#FFFFFF"
             android:pathData="M50 15A42 42 0 1 1 50 99A42 42 0 1 1 50 15ZM50 24.5A32.5 32.5 0 1 0 50 89.5A32.5 32.5 0 1 0 50 24.5ZM39 1H61A4.5 4.5 0 0 1 61 10H54.5V18H45.5V10H39A4.5 4.5 0 0 1 39 1ZM74.4 26.2L80.8 19.8A4.5 4.5 0 0 1 87.2 26.2L80.8 32.6ZM48.4 31.6Q50 29.6 51.6 31.6L62.4 45.6Q64.4 48.5 61 48.5H53.8C53.8 58 68 56 68 66.5C68 78 52 77 56 93L34 89C32 71 56.5 72 56.5 66.5C56.5 62 46.2 62 46.2 48.5H39Q35.6 48.5 37.6 45.6Z" />
