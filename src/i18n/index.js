@@ -1,4 +1,5 @@
 import {createInstance} from 'i18next';
+import {parseIsoDate} from '../utils/dates';
 import {formatMileage} from '../utils/format';
 import en from './en.json';
 
@@ -16,3 +17,15 @@ i18n.services.formatter.add('mileage', formatMileage);
 /** Returns the message of a `{code, ...parameters}` error, or null for none. */
 export const translateError = error =>
   error ? i18n.t(`errors.${error.code}`, error) : null;
+
+/** @returns {{day: number, month: string, full: string}} */
+export const translateDate = isoDate => {
+  const date = parseIsoDate(isoDate);
+  const day = date.getDate();
+  const month = i18n.t(`dates.months.${date.getMonth()}`);
+  return {
+    day,
+    month,
+    full: i18n.t('dates.full', {day, month, year: date.getFullYear()}),
+  };
+};

@@ -1,5 +1,5 @@
 import {createMutations} from '../storage/mutations';
-import {createRecords, loadRecords} from '../storage/records';
+import {createRecords, loadRecords, observeFailures} from '../storage/records';
 import {createObservable} from '../utils/observable';
 import {createRideController} from './rideController';
 
@@ -27,5 +27,13 @@ export const createServices = devices => {
     rideController.suspendRide();
   };
 
-  return {records, mutations, rideController, isLaunched, launch, shutDown};
+  return {
+    records,
+    hasStorageFailure: observeFailures(records),
+    mutations,
+    rideController,
+    isLaunched,
+    launch,
+    shutDown,
+  };
 };

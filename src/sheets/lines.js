@@ -69,9 +69,10 @@ const addLine = (lines, newLine) =>
     newLine,
   ]);
 
-export const removeLine = (lines, removedLine) => {
-  const otherLines = lines.filter(line => line.id !== removedLine.id);
-  return removedLine.type === 'newLoop'
+export const removeLine = (lines, lineId) => {
+  const removedLine = lines.find(line => line.id === lineId);
+  const otherLines = lines.filter(line => line !== removedLine);
+  return removedLine?.type === 'newLoop'
     ? sortLines(joinLoops(otherLines, removedLine))
     : otherLines;
 };
@@ -83,7 +84,7 @@ export const upsertLine = (lines, newLine) => {
     return addLine(lines, newLine);
   }
   if (oldLine.type !== newLine.type) {
-    return addLine(removeLine(lines, oldLine), newLine);
+    return addLine(removeLine(lines, oldLine.id), newLine);
   }
   return sortLines(lines.map(line => (line === oldLine ? newLine : line)));
 };

@@ -1,3 +1,4 @@
+import {createObservable} from '../utils/observable';
 import {
   decodeChecks,
   decodeSession,
@@ -25,3 +26,13 @@ export const createRecords = ({storage, clock}) =>
 
 export const loadRecords = records =>
   Promise.all(Object.values(records).map(record => record.load()));
+
+/** Returns an observable that is true while any record retries a read or write. */
+export const observeFailures = records => {
+  const flags = Object.values(records).map(record => record.hasFailure);
+  const hasAnyFailure = createObservable(false);
+  const updateValue = () =>
+    hasAnyFailure.setValue(flags.some(flag => flag.getValue()));
+  flags.forEach(flag => flag.subscribe(updateValue));
+  return hasAnyFailure;
+};

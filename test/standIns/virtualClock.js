@@ -4,14 +4,19 @@ export const createVirtualClock = (startTime = 0) => {
   let time = startTime;
   let nextTimerId = 1;
 
-  /** Runs the earliest timer due by `endTime`; returns false if none is due. */
-  const runNextTimer = endTime => {
+  const findEarliestTimer = () => {
     let earliest = null;
     timers.forEach(timer => {
       if (!earliest || timer.dueAt < earliest.dueAt) {
         earliest = timer;
       }
     });
+    return earliest;
+  };
+
+  /** Runs the earliest timer due by `endTime`; returns false if none is due. */
+  const runNextTimer = endTime => {
+    const earliest = findEarliestTimer();
     if (!earliest || earliest.dueAt > endTime) {
       return false;
     }
@@ -50,6 +55,7 @@ export const createVirtualClock = (startTime = 0) => {
       time = endTime;
     },
     clearTimers: () => timers.clear(),
+    getNextDueTime: () => findEarliestTimer()?.dueAt ?? Infinity,
     getTimerCount: () => timers.size,
   };
 };

@@ -1,0 +1,32 @@
+@font-face {
+  font-family: 'Barlow-Medium';
+  src: url('/static/fonts/Barlow-Medium.ttf');
+}
+
+@font-face {
+  font-family: 'Barlow-Bold';
+  src: url('/static/fonts/Barlow-Bold.ttf');
+}
+
+@font-face {
+  font-family: 'Barlow-ExtraBold';
+  src: url('/static/fonts/Barlow-ExtraBold.ttf');
+}
+
+@font-face {
+  font-family: 'BarlowCondensed-ExtraBold';
+  src: url('/static/fonts/BarlowCondensed-ExtraBold.ttf');
+}
+
+html,
+body,
+#app {
+  height: 100%;
+  margin: 0;
+}
+
+#app {
+  display: flex;
+  overflow: hidden;
+  user-select: none;
+}

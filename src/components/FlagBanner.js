@@ -1,0 +1,26 @@
+import {useTranslation} from 'react-i18next';
+import {View} from 'react-native';
+import {useObservable} from '../hooks/useObservable';
+import {NoticeBanner} from './NoticeBanner';
+
+/** Shows `message` while the boolean observable `flag` is true. */
+export const FlagBanner = ({flag, message, tone, isDismissible, style}) => {
+  const {t} = useTranslation();
+  const isSet = useObservable(flag);
+  const dismissAction = {
+    label: t('common.dismiss'),
+    onPress: () => flag.setValue(false),
+  };
+
+  return (
+    isSet && (
+      <View style={style}>
+        <NoticeBanner
+          message={message}
+          tone={tone}
+          action={isDismissible ? dismissAction : null}
+        />
+      </View>
+    )
+  );
+};

@@ -1,0 +1,87 @@
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {RADII, RIDE_COLORS, STATUS_COLORS} from '../../constants/theme';
+import {useReadout} from '../../contexts/RideContext';
+import {formatStatusSeconds} from '../../utils/format';
+import {FittedFigure} from './FittedFigure';
+import {MinuteBar} from './MinuteBar';
+import {RideText} from './RideText';
+
+export const StatusTile = ({width, height}) => {
+  const {t} = useTranslation();
+  const status = useReadout(readout => readout.status);
+  const secondsText = useReadout(formatStatusSeconds);
+  const canGo = useReadout(({go}) => go);
+  const isMileageHeld = useReadout(({signal}) => signal === 'none');
+
+  const fontSize = Math.max(
+    20,
+    Math.round(Math.min(width * 0.125, height * 0.16)),
+  );
+  const wordStyle = {fontSize, lineHeight: fontSize * 1.2};
+
+  return (
+    <View
+      accessible
+      testID="status-tile"
+      style={[
+        styles.tile,
+        {backgroundColor: STATUS_COLORS[status], gap: fontSize / 5},
+      ]}
+    >
+      <View style={styles.heading}>
+        <RideText
+          variant="title"
+          color={RIDE_COLORS.onStatus}
+          testID="status"
+          style={wordStyle}
+        >
+          {t(`dashboard.status.${status}`)}
+        </RideText>
+        {canGo && (
+          <View style={[styles.goBadge, {paddingHorizontal: fontSize * 0.6}]}>
+            <RideText
+              variant="title"
+              style={[wordStyle, {top: -fontSize * 0.05}]}
+            >
+              {t('dashboard.go')}
+            </RideText>
+          </View>
+        )}
+      </View>
+      <FittedFigure
+        text={secondsText}
+        template="+00"
+        color={RIDE_COLORS.onStatus}
+        isCentered
+        testID="status-seconds"
+      />
+      {isMileageHeld ? (
+        <View style={styles.heldBadge}>
+          <RideText variant="label" isCentered>
+            {t('dashboard.heldMileage')}
+          </RideText>
+        </View>
+      ) : (
+        <MinuteBar />
+      )}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  tile: {
+    flex: 1,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: RADII.sheet,
+  },
+  heading: {flexDirection: 'row', justifyContent: 'space-between'},
+  goBadge: {borderRadius: RADII.pill, backgroundColor: RIDE_COLORS.onStatus},
+  heldBadge: {
+    height: 22,
+    justifyContent: 'center',
+    borderRadius: RADII.pill,
+    backgroundColor: RIDE_COLORS.onStatus,
+  },
+});

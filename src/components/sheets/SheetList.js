@@ -1,0 +1,52 @@
+import {FlashList} from '@shopify/flash-list';
+import {useMemo} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {SIZES} from '../../constants/theme';
+import {useDevices} from '../../contexts/DevicesContext';
+import {partitionSheets} from '../../sheets/sheets';
+import {formatIsoDate} from '../../utils/dates';
+import {Typography} from '../Typography';
+import {SheetCard} from './SheetCard';
+
+/** Lists upcoming events first, then past ones under their own heading. */
+export const SheetList = ({sheets, header, ...cardProps}) => {
+  const {t} = useTranslation();
+  const {clock} = useDevices();
+  const today = formatIsoDate(new Date(clock.now()));
+  const {upcoming, past} = useMemo(
+    () => partitionSheets(sheets, today),
+    [sheets, today],
+  );
+
+  const renderSheet = ({item: sheet}) => (
+    <>
+      {sheet === past[0] && (
+        <Typography variant="label" role="heading" style={styles.heading}>
+          {t('sheets.past')}
+        </Typography>
+      )}
+      <SheetCard
+        sheet={sheet}
+        isNextEvent={sheet === upcoming[0]}
+        {...cardProps}
+      />
+    </>
+  );
+
+  return (
+    <FlashList
+      data={[...upcoming, ...past]}
+      keyExtractor={sheet => sheet.id}
+      renderItem={renderSheet}
+      ListHeaderComponent={header}
+      contentContainerStyle={styles.content}
+      maintainVisibleContentPosition={{disabled: true}}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  content: {padding: SIZES.gutter},
+  heading: {paddingVertical: 12},
+});

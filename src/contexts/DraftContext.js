@@ -1,0 +1,37 @@
+import {createContext, useContext, useMemo, useState} from 'react';
+import {removeLine, upsertLine} from '../sheets/lines';
+
+const DraftContext = createContext(null);
+const DraftActionsContext = createContext(null);
+
+/** Holds the unsaved sheet that the Sheet Editor and the Line Editor share. */
+export const DraftProvider = ({children}) => {
+  const [draft, setDraft] = useState(null);
+
+  const actions = useMemo(() => {
+    const changeSheet = getChanges =>
+      setDraft(({sheet}) => ({
+        sheet: {...sheet, ...getChanges(sheet)},
+        isDirty: true,
+      }));
+    return {
+      openDraft: sheet => setDraft({sheet, isDirty: false}),
+      updateDraft: changes => changeSheet(() => changes),
+      saveLine: line =>
+        changeSheet(({lines}) => ({lines: upsertLine(lines, line)})),
+      deleteLine: line =>
+        changeSheet(({lines}) => ({lines: removeLine(lines, line.id)})),
+    };
+  }, []);
+
+  return (
+    <DraftActionsContext.Provider value={actions}>
+      <DraftContext.Provider value={draft}>{children}</DraftContext.Provider>
+    </DraftActionsContext.Provider>
+  );
+};
+
+/** @returns {{sheet: object, isDirty: boolean}} */
+export const useDraft = () => useContext(DraftContext);
+
+export const useDraftActions = () => useContext(DraftActionsContext);
