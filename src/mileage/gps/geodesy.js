@@ -25,3 +25,19 @@ export const getDisplacement = (from, to) => {
   const north = (to.latitude - from.latitude) * scale.north;
   return {east, north, meters: Math.sqrt(east * east + north * north)};
 };
+
+/**
+ * Signed angle between two displacements, in radians. It is 0 if `first` is
+ * null or either has no length.
+ */
+export const getTurnAngle = (first, second) =>
+  first?.meters > 0 && second.meters > 0
+    ? Math.atan2(
+        first.east * second.north - first.north * second.east,
+        first.east * second.east + first.north * second.north,
+      )
+    : 0;
+
+/** Ratio of arc to chord for a circular arc that turns by `angle` radians. */
+export const getArcRatio = angle =>
+  angle === 0 ? 1 : angle / 2 / Math.sin(angle / 2);

@@ -1,16 +1,18 @@
-import {
-  METERS_PER_MILE,
-  MPS_PER_MPH,
-  MS_PER_SECOND,
-} from '../../constants/units';
-import {getDisplacement} from './geodesy';
+import {METERS_PER_MILE, MPS_PER_MPH} from '../../constants/units';
+import {parseCheckpoint} from './checkpoint';
+import {createFixTimeline} from './fixTiming';
+import {getReportedSpeed, isAccurate} from './gates';
 import {createLocationWatch} from './locationWatch';
+import {createPrecisionMonitor} from './precisionMonitor';
+import {createTrackSelector} from './trackSelector';
 
-const MAX_ACCURACY_METERS = 20;
-const MAX_SPEED_MPS = 50;
 const SIGNAL_TIMEOUT_MS = 10000;
 
-/** @returns {import('../createMileageSource').MileageSource} */
+/**
+ * Measures mileage from the fixes of `location`; see docs/accuracy.md.
+ *
+ * @returns {import('../createMileageSource').MileageSource}
+ */
 export const createGpsSource = ({
   location,
   clock,
@@ -18,53 +20,80 @@ export const createGpsSource = ({
   onSample,
   onChange,
 }) => {
-  let anchor = checkpoint;
-  let latest = null;
-  let problem = null;
+  const savedState = parseCheckpoint(checkpoint);
+  const savedFix = savedState?.anchor.fix ?? null;
+  const timeline = createFixTimeline(savedFix);
+  const selector = createTrackSelector(savedState);
+  const precision = createPrecisionMonitor();
+  let lastSample = null;
+  let accessProblem = null;
 
-  const handleFix = ({latitude, longitude, accuracy, speed}) => {
-    if (!(accuracy > 0 && accuracy <= MAX_ACCURACY_METERS)) {
-      return;
+  const setAccessProblem = problem => {
+    if (problem !== accessProblem) {
+      accessProblem = problem;
+      onChange();
     }
-    const fix = {latitude, longitude, at: clock.now()};
-    const previous = anchor ?? fix;
-    const seconds = (fix.at - previous.at) / MS_PER_SECOND;
-    const {meters} = getDisplacement(previous, fix);
-    if (meters > MAX_SPEED_MPS * seconds) {
-      return;
-    }
-    const speedMph = (speed < 0 ? meters / seconds || 0 : speed) / MPS_PER_MPH;
-    anchor = fix;
-    latest = {at: fix.at, speedMph};
-    problem = null;
-    onSample({
+  };
+
+  const emitSample = ({meters, speed, isBaseline}, now) => {
+    // The previous time is later than `now` if the device clock was set back.
+    const since = Math.min(lastSample?.at ?? savedFix?.receivedAt ?? now, now);
+    accessProblem = null;
+    lastSample = {
       source: 'gps',
-      deltaMiles: speedMph > 1 ? meters / METERS_PER_MILE : 0,
-      speedMph,
-      since: previous.at,
-      at: fix.at,
-      isBaseline: previous === fix,
-      isEstimated: fix.at - previous.at > SIGNAL_TIMEOUT_MS,
-    });
+      deltaMiles: meters / METERS_PER_MILE,
+      speedMph: speed / MPS_PER_MPH,
+      since,
+      at: now,
+      isBaseline,
+      isEstimated: meters > 0 && now - since > SIGNAL_TIMEOUT_MS,
+    };
+    onSample(lastSample);
+  };
+
+  const handleFix = rawFix => {
+    const now = clock.now();
+    precision.addAccuracy(rawFix.accuracy, now);
+    if (isAccurate(rawFix)) {
+      const fix = timeline.addFix(rawFix, now, selector.getSpeed());
+      const measurement = fix && selector.addFix(fix);
+      if (measurement) {
+        emitSample(measurement, now);
+      }
+    } else if (getReportedSpeed(rawFix) > 0) {
+      // Doppler speed stays usable when the position does not.
+      selector.addSpeedReading(timeline.getTime(now), rawFix.speed);
+    }
   };
 
   const watch = createLocationWatch({
     location,
     clock,
     onFix: handleFix,
-    onProblem: newProblem => {
-      problem = newProblem;
-      onChange();
-    },
+    onProblem: setAccessProblem,
   });
 
+  const getReading = () => {
+    const now = clock.now();
+    const hasSignal =
+      lastSample !== null && Math.abs(now - lastSample.at) <= SIGNAL_TIMEOUT_MS;
+    const inferredProblem = precision.isApproximate(now)
+      ? 'locationApproximate'
+      : null;
+    return {
+      hasSignal,
+      speedMph: hasSignal ? lastSample.speedMph : 0,
+      problem: accessProblem ?? inferredProblem,
+    };
+  };
+
   return {
-    ...watch,
-    getReading: () => {
-      const hasSignal =
-        latest !== null && clock.now() - latest.at <= SIGNAL_TIMEOUT_MS;
-      return {hasSignal, speedMph: hasSignal ? latest.speedMph : 0, problem};
+    start: options => {
+      precision.clearPreciseFix();
+      return watch.start(options);
     },
-    getCheckpoint: () => anchor,
+    stop: watch.stop,
+    getReading,
+    getCheckpoint: selector.getState,
   };
 };
