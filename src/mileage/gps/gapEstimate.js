@@ -4,6 +4,8 @@ const CHORD_VARIANCE = 4;
 // A bend that starts at an angle to its chord is longer by factor * angle^2.
 // The factor is 1/6 for a circular arc and 1/10 for a bend that straightens.
 const BEND_EXCESS_FACTOR = 1 / 8;
+const MAX_BEND_RADIANS = Math.PI / 2;
+const MAX_BEND_SECONDS = 40;
 const BEND_RELATIVE_ERROR = 0.5;
 const PROFILE_RELATIVE_ERROR = 0.2;
 // The bend and the profile weigh the same at this value of 1 - straightness.
@@ -19,7 +21,9 @@ const MEAN_SECONDS_BETWEEN_STOPS = 300;
  * which `entryAngle` reveals; a winding trail is like the recent trail.
  */
 const predictStraightness = ({profile, entryAngle}, seconds) => {
-  const bendMean = 1 / (1 + BEND_EXCESS_FACTOR * entryAngle ** 2);
+  const bendAngle = Math.min(Math.abs(entryAngle), MAX_BEND_RADIANS);
+  const bendFraction = Math.min(1, MAX_BEND_SECONDS / seconds);
+  const bendMean = 1 / (1 + BEND_EXCESS_FACTOR * bendFraction * bendAngle ** 2);
   const bendVariance = (BEND_RELATIVE_ERROR * (1 - bendMean)) ** 2;
   const recent = profile.getStraightness(seconds);
   const winding = 1 - recent.mean;

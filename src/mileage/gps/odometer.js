@@ -22,13 +22,17 @@ import {createStep, getChordSpeed} from './step';
 const MIN_STEP_SECONDS = 0.9;
 // Without a reported speed, a position unchanged for longer means a stop.
 const MAX_REPEAT_SECONDS = 1.25;
-// A shorter step from rest may be a speed spike, so it waits for the next one.
-const MIN_START_METERS = 2;
+// Movement from rest is withheld up to this length, as it may be speed noise.
+const MIN_START_METERS = 1.5;
 // A chord that differs more from the measured speed has no usable heading.
 const MAX_HEADING_MISMATCH_MPS = 2.5;
 
 const applySpeedGate = speed =>
   isMovingSpeed(speed) ? Math.min(speed, MAX_SPEED_MPS) : 0;
+
+/** The distance that both the positions and `speed` support. */
+const getAgreedMeters = (step, speed) =>
+  Math.min(step.meters, speed * step.seconds);
 
 /** @returns {Anchor} */
 export const createAnchor = (fix, speed = applySpeedGate(fix.speed)) => ({
@@ -62,8 +66,9 @@ export const createOdometer = (initialAnchor, profile) => {
     );
   };
 
-  const isUnconfirmedStart = step =>
-    anchor.speed === 0 && step.meters < MIN_START_METERS;
+  const isUnconfirmedStart = (step, speed) =>
+    (anchor.speed === 0 || withheldMeters > 0) &&
+    withheldMeters + getAgreedMeters(step, speed) < MIN_START_METERS;
 
   const isGap = step => {
     const isDrift =
@@ -154,10 +159,10 @@ export const createOdometer = (initialAnchor, profile) => {
   /** Counts the progress within an incomplete step, so mileage does not lag. */
   const addPartialStep = step => {
     const speed = applySpeedGate(getKnownSpeed(step.to) ?? anchor.speed);
-    const progressMeters = isUnconfirmedStart(step)
+    const progressMeters = getAgreedMeters(step, speed);
+    const meters = isUnconfirmedStart(step, speed)
       ? 0
-      : Math.min(step.meters, speed * step.seconds);
-    const meters = Math.max(0, progressMeters - anchor.countedMeters);
+      : Math.max(0, progressMeters - anchor.countedMeters);
     anchor = {...anchor, countedMeters: anchor.countedMeters + meters};
     return {meters, speed};
   };
@@ -168,7 +173,7 @@ export const createOdometer = (initialAnchor, profile) => {
     const dueMeters =
       Math.max(0, measurement.meters - anchor.countedMeters) +
       (speed > 0 ? withheldMeters : 0);
-    withheldMeters = isUnconfirmedStart(step) ? dueMeters : 0;
+    withheldMeters = isUnconfirmedStart(step, speed) ? dueMeters : 0;
     anchor = createAnchor(step.to, speed);
     speedIntegral = null;
     return {meters: dueMeters - withheldMeters, speed};

@@ -73,11 +73,9 @@ export const createTrackSelector = savedState => {
     return startTrack(fixes);
   };
 
-  /** The OS may deliver a cached position first, from before the ride. */
-  const followsCachedFirstFix = fix =>
-    track.fixCount === 1 &&
-    fix.followsStaleFix &&
-    fix.time - getAnchorFix().time > MAX_STEP_SECONDS;
+  /** A single fix may be wrong or cached, so any doubt discards its gap. */
+  const isGapAfterSingleFix = fix =>
+    track.fixCount === 1 && fix.time - getAnchorFix().time > MAX_STEP_SECONDS;
 
   const isPlausible = fix => {
     const speed = PLAUSIBLE_SPEED_RATIO * Math.max(track.speed, fix.speed ?? 0);
@@ -96,7 +94,9 @@ export const createTrackSelector = savedState => {
     if (candidateFixes.length < requiredCount) {
       return null;
     }
-    return isReachable(getAnchorFix(), candidateFixes[0])
+    const [firstFix] = candidateFixes;
+    return isReachable(getAnchorFix(), firstFix) &&
+      !isGapAfterSingleFix(firstFix)
       ? extendTrack(candidateFixes, false)
       : replaceTrack(candidateFixes);
   };
@@ -107,7 +107,7 @@ export const createTrackSelector = savedState => {
    *   `fix` is not accepted.
    */
   const addFix = fix => {
-    if (!track || followsCachedFirstFix(fix)) {
+    if (!track || (fix.followsStaleFix && isGapAfterSingleFix(fix))) {
       return startTrack([fix]);
     }
     return isPlausible(fix) ? extendTrack([fix], false) : addCandidate(fix);

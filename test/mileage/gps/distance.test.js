@@ -84,6 +84,14 @@ describe('starts and stops', () => {
     expect(gps.getMeters()).toBe(0);
   });
 
+  test('speed noise just above the gate adds nothing', () => {
+    gps.emitFixes({from: 0, to: 60}, second => ({
+      north: 0.4 * (second % 2),
+      speed: second % 10 < 7 ? 0.2 : 0.6,
+    }));
+    expect(gps.getMeters()).toBe(0);
+  });
+
   test.each([1.2, 10])('stop-and-go at %d m/s loses nothing', speed => {
     let north = 0;
     gps.emitFixes({from: 0, to: 100}, second => {

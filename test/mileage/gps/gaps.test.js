@@ -47,6 +47,11 @@ describe('after a straight', () => {
     expectWithinPercent(getGapMeters(), 300, 1);
   });
 
+  test('a U-turn does not multiply a long gap', () => {
+    gps.emitFix(1000, {north: -2000, speed: 0});
+    expectWithinPercent(getGapMeters(), 3000, 5);
+  });
+
   test('a frozen position is bridged when it moves again', () => {
     gps.emitFixes({from: 101, to: 129}, () => ({north: 1000}));
     gps.emitFixes({from: 130, to: 140});

@@ -77,6 +77,12 @@ test('fast riding during a gap counts once later fixes confirm it', () => {
   expect(gps.getMeters()).toBeCloseTo(1120, 1);
 });
 
+test('a wrong first fix followed by a gap adds nothing', () => {
+  gps.emitFix(0, {east: 1000});
+  gps.emitFixes({from: 30, to: 40});
+  expect(gps.getMeters()).toBeCloseTo(100, 1);
+});
+
 test('a cached first fix from before the ride adds nothing', () => {
   gps.emitFix(0, {north: -100, timestamp: getTimeAt(-600)});
   gps.emitFixes({from: 30, to: 40});
