@@ -19,7 +19,12 @@ export const IllustratedMessage = ({Icon, title, message, children}) => (
 );
 
 const styles = StyleSheet.create({
-  container: {gap: 8, padding: 16, marginVertical: 'auto'},
+  container: {
+    gap: 8,
+    paddingVertical: 16,
+    paddingHorizontal: 4,
+    marginVertical: 'auto',
+  },
   badge: {
     alignSelf: 'center',
     padding: 24,

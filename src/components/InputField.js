@@ -20,7 +20,7 @@ export const InputField = ({label, unit, error, onBlur, ...inputProps}) => {
         maxFontSizeMultiplier={1.5}
         placeholderTextColor={COLORS.muted}
         returnKeyType="done"
-        selectTextOnFocus
+        selectTextOnFocus={!isFocused && inputProps.value !== ''}
         onFocus={() => setIsFocused(true)}
         onBlur={handleBlur}
         style={styles.input}
@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     paddingLeft: 14,
     paddingRight: 6,
+    paddingVertical: 13,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

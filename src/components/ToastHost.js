@@ -1,7 +1,7 @@
 import {useImperativeHandle, useRef, useState} from 'react';
 import {AccessibilityInfo, StyleSheet, View} from 'react-native';
 import {NotifierRoot} from 'react-native-notifier';
-import {COLORS, RADII, RIDE_COLORS, SIZES} from '../constants/theme';
+import {COLORS, RADII, RIDE_COLORS} from '../constants/theme';
 import {Typography} from './Typography';
 
 const DEFAULT_DURATION_MS = 6000;
@@ -31,9 +31,7 @@ const Toast = ({title, actionLabel, rideHeight}) => {
       {actionLabel && (
         <Typography
           {...textProps}
-          role="button"
           color={isRide ? COLORS.accent : RIDE_COLORS.accent}
-          style={styles.action}
         >
           {actionLabel}
         </Typography>
@@ -103,5 +101,4 @@ const styles = StyleSheet.create({
   },
   rideToast: {margin: 0, backgroundColor: COLORS.surface},
   title: {flex: 1},
-  action: {minWidth: SIZES.touchTarget, lineHeight: SIZES.touchTarget},
 });

@@ -23,7 +23,8 @@ const DASHBOARD_OPTIONS = {
   animation: 'fade',
   autoHideHomeIndicator: true,
   gestureEnabled: false,
-  orientation: 'all',
+  // Unlike 'all', this obeys the rotation lock that a leaning bike needs.
+  orientation: 'default',
   contentStyle: {backgroundColor: RIDE_COLORS.page},
 };
 

@@ -1,5 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, View} from 'react-native';
+import {LAUNCH_MARK_SIZE} from '../assets/icons/brandMark';
 import {BrandMarkIcon} from '../assets/icons/BrandMarkIcon';
 import {FlagBanner} from '../components/FlagBanner';
 import {COLORS, SIZES} from '../constants/theme';
@@ -13,7 +14,7 @@ export const LaunchScreen = () => {
   return (
     <View style={styles.screen}>
       <StatusBar barStyle="light-content" />
-      <BrandMarkIcon size={120} color={COLORS.onAccent} />
+      <BrandMarkIcon size={LAUNCH_MARK_SIZE} color={COLORS.onAccent} />
       <FlagBanner
         flag={hasStorageFailure}
         message={t('storage.readFailed')}

@@ -14,7 +14,7 @@ import {useMutations} from '../contexts/ServicesContext';
 import {useDiscardGuard} from '../hooks/useDiscardGuard';
 import {translateError} from '../i18n';
 import {proofreadLines} from '../sheets/proofreading';
-import {validateName} from '../sheets/validation';
+import {normalizeName, validateName} from '../sheets/validation';
 
 export const SheetEditorScreen = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -67,7 +67,7 @@ export const SheetEditorScreen = ({navigation, route}) => {
         viewPosition: 0.3,
       });
     } else if (!listError) {
-      const error = saveSheet({...sheet, name: sheet.name.trim()});
+      const error = saveSheet({...sheet, name: normalizeName(sheet.name)});
       setCapacityError(error);
       if (!error) {
         leaveScreen();

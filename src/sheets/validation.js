@@ -94,8 +94,10 @@ export const validateLines = lines => {
   return {lineErrors, listError};
 };
 
+export const normalizeName = name => name.trim().replace(/\s+/g, ' ');
+
 export const validateName = name => {
-  const length = [...name.trim()].length;
+  const length = [...normalizeName(name)].length;
   if (length === 0) {
     return {code: 'nameRequired'};
   }

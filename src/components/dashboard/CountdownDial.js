@@ -41,7 +41,7 @@ export const CountdownDial = ({width, height}) => {
         <FittedFigure
           text={formatDuration(remainingSec)}
           template="0:00"
-          isCentered
+          textAlign="center"
           testID="countdown"
         />
         <RideText

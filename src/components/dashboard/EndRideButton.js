@@ -33,8 +33,7 @@ export const EndRideButton = () => {
         isDark
         title={t('dashboard.endTitle')}
         message={t('dashboard.endMessage')}
-        confirmLabel={t('dashboard.endConfirm')}
-        cancelLabel={t('dashboard.keepRiding')}
+        confirmLabel={t('dashboard.end')}
         onConfirm={rideController.endRide}
         onClose={() => setIsAsking(false)}
       />

@@ -11,7 +11,7 @@ export const FigureTile = ({
 }) => (
   <View accessible={isAccessible} style={styles.tile}>
     <View style={styles.heading}>
-      <RideText variant="label" color={RIDE_COLORS.label}>
+      <RideText variant="label" color={RIDE_COLORS.label} style={styles.label}>
         {label}
       </RideText>
       {hint && (
@@ -28,12 +28,13 @@ const styles = StyleSheet.create({
   tile: {
     flex: 1,
     gap: 5,
-    paddingHorizontal: 12,
+    paddingHorizontal: 11,
     paddingTop: 7,
     paddingBottom: 10,
     borderRadius: RADII.card,
     backgroundColor: RIDE_COLORS.tile,
   },
   heading: {flexDirection: 'row', justifyContent: 'space-between'},
+  label: {letterSpacing: 0.3},
   hint: {fontSize: 12, lineHeight: 14},
 });

@@ -28,15 +28,15 @@ export const FittedFigure = ({
   template,
   unit = '',
   color = RIDE_COLORS.figure,
-  isCentered,
+  textAlign = 'right',
   testID,
 }) => {
   const [{width, height}, handleLayout] = useLayoutSize();
   const emWidth = Math.max(estimateEmWidth(text), estimateEmWidth(template));
-  const maxTextWidth = width - unit.length * UNIT_CHARACTER_WIDTH;
+  const unitWidth = unit.length * UNIT_CHARACTER_WIDTH;
   const fontSize = Math.max(
     1,
-    Math.floor(Math.min(maxTextWidth / emWidth, height / DIGIT_HEIGHT)),
+    Math.floor(Math.min((width - unitWidth) / emWidth, height / DIGIT_HEIGHT)),
   );
 
   // The line box is taller than the digits and overhangs this view. A smaller
@@ -45,6 +45,8 @@ export const FittedFigure = ({
     fontSize,
     lineHeight: fontSize * LINE_HEIGHT,
     top: height / 2 - fontSize * DIGIT_CENTER,
+    right: unitWidth,
+    textAlign,
   };
   const unitStyle = {bottom: (height - fontSize * DIGIT_HEIGHT) / 2};
 
@@ -53,7 +55,6 @@ export const FittedFigure = ({
       <RideText
         variant="figure"
         color={color}
-        isCentered={isCentered}
         testID={testID}
         style={[styles.figure, figureStyle]}
       >
@@ -74,6 +75,6 @@ export const FittedFigure = ({
 
 const styles = StyleSheet.create({
   box: {flex: 1, pointerEvents: 'none'},
-  figure: {position: 'absolute', left: 0, right: 0, includeFontPadding: false},
+  figure: {position: 'absolute', left: 0, includeFontPadding: false},
   unit: {position: 'absolute', right: 0, marginBottom: -3},
 });

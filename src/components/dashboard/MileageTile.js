@@ -14,7 +14,7 @@ const MileageControl = ({onOpenKeypad}) => {
   const loop = useReadout(readout => readout.loop);
   const label =
     loops.length > 1
-      ? t('common.loop', {number: loop + 1})
+      ? t('dashboard.loopMileage', {number: loop + 1})
       : t('dashboard.mileage');
 
   const actionHandlers = {
@@ -43,7 +43,6 @@ const MileageControl = ({onOpenKeypad}) => {
         hint={t('dashboard.typeMileageHint')}
         text={text}
         template="000.00"
-        unit={t('units.miles')}
         isAccessible={false}
         testID="mileage"
       />

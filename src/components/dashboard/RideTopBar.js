@@ -34,5 +34,5 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'space-between',
   },
-  clock: {fontSize: 22},
+  clock: {fontSize: 20},
 });

@@ -7,6 +7,15 @@ import {FittedFigure} from './FittedFigure';
 import {MinuteBar} from './MinuteBar';
 import {RideText} from './RideText';
 
+const GO_SCALE = 1.25;
+
+// Barlow's capitals sit 0.05 em below the middle of their line.
+const getCapitalsStyle = fontSize => ({
+  fontSize,
+  lineHeight: fontSize * 1.2,
+  top: -fontSize * 0.05,
+});
+
 export const StatusTile = ({width, height}) => {
   const {t} = useTranslation();
   const status = useReadout(readout => readout.status);
@@ -16,9 +25,8 @@ export const StatusTile = ({width, height}) => {
 
   const fontSize = Math.max(
     20,
-    Math.round(Math.min(width * 0.125, height * 0.16)),
+    Math.round(Math.min(width * 0.125, height * 0.15)),
   );
-  const wordStyle = {fontSize, lineHeight: fontSize * 1.2};
 
   return (
     <View
@@ -29,12 +37,17 @@ export const StatusTile = ({width, height}) => {
         {backgroundColor: STATUS_COLORS[status], gap: fontSize / 5},
       ]}
     >
-      <View style={styles.heading}>
+      <View
+        style={[
+          styles.heading,
+          {height: getCapitalsStyle(fontSize * GO_SCALE).lineHeight},
+        ]}
+      >
         <RideText
           variant="title"
           color={RIDE_COLORS.onStatus}
           testID="status"
-          style={wordStyle}
+          style={getCapitalsStyle(fontSize)}
         >
           {t(`dashboard.status.${status}`)}
         </RideText>
@@ -42,7 +55,7 @@ export const StatusTile = ({width, height}) => {
           <View style={[styles.goBadge, {paddingHorizontal: fontSize * 0.6}]}>
             <RideText
               variant="title"
-              style={[wordStyle, {top: -fontSize * 0.05}]}
+              style={getCapitalsStyle(fontSize * GO_SCALE)}
             >
               {t('dashboard.go')}
             </RideText>
@@ -53,7 +66,7 @@ export const StatusTile = ({width, height}) => {
         text={secondsText}
         template="+00"
         color={RIDE_COLORS.onStatus}
-        isCentered
+        textAlign="center"
         testID="status-seconds"
       />
       {isMileageHeld ? (
@@ -76,7 +89,11 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
     borderRadius: RADII.sheet,
   },
-  heading: {flexDirection: 'row', justifyContent: 'space-between'},
+  heading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
   goBadge: {borderRadius: RADII.pill, backgroundColor: RIDE_COLORS.onStatus},
   heldBadge: {
     height: 22,

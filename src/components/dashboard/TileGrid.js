@@ -50,5 +50,5 @@ export const TileGrid = () => {
 
 const styles = StyleSheet.create({
   row: {flex: 1, gap: SIZES.tileGap},
-  mileageRow: {flex: 1.25},
+  mileageRow: {flex: 1.3},
 });

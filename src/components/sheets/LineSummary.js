@@ -81,7 +81,7 @@ const styles = StyleSheet.create({
     backgroundColor: COLORS.surface,
   },
   values: {flexDirection: 'row', alignItems: 'center', gap: 8},
-  mileage: {minWidth: 64, fontSize: 24, textAlign: 'right'},
+  mileage: {minWidth: 68, fontSize: 24, textAlign: 'right'},
   typeBar: {width: 5, height: 34, borderRadius: 3},
   description: {flex: 1},
   dueTime: {fontVariant: ['tabular-nums']},

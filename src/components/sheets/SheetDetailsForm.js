@@ -30,6 +30,8 @@ export const SheetDetailsForm = ({sheet, nameError, onChange}) => {
         value={sheet.name}
         error={translateError(nameError)}
         autoCapitalize="words"
+        multiline
+        submitBehavior="blurAndSubmit"
         onChangeText={name => onChange({name})}
       />
       <Columns weights={[4, 3]}>
