@@ -31,5 +31,12 @@ module.exports = {
       testMatch: ['<rootDir>/test/(devices|screens)/**/*.test.js'],
       transformIgnorePatterns,
     },
+    {
+      displayName: 'browser',
+      globalSetup: '<rootDir>/test/browser/globalSetup.js',
+      globalTeardown: '<rootDir>/test/browser/globalTeardown.js',
+      testMatch: ['<rootDir>/test/browser/**/*.test.js'],
+      transformIgnorePatterns,
+    },
   ],
 };

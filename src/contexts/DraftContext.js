@@ -20,7 +20,11 @@ export const DraftProvider = ({children}) => {
       saveLine: line =>
         changeSheet(({lines}) => ({lines: upsertLine(lines, line)})),
       deleteLine: line =>
-        changeSheet(({lines}) => ({lines: removeLine(lines, line.id)})),
+        setDraft(({sheet}) => ({
+          sheet: {...sheet, lines: removeLine(sheet.lines, line.id)},
+          isDirty: true,
+          deletion: {line, previousLines: sheet.lines},
+        })),
     };
   }, []);
 
@@ -31,7 +35,10 @@ export const DraftProvider = ({children}) => {
   );
 };
 
-/** @returns {{sheet: object, isDirty: boolean}} */
+/**
+ * @returns {{sheet: object, isDirty: boolean, deletion: ?object}} `deletion` is
+ *   `{line, previousLines}` if the latest change deleted a line.
+ */
 export const useDraft = () => useContext(DraftContext);
 
 export const useDraftActions = () => useContext(DraftActionsContext);

@@ -7,7 +7,7 @@ import {Page} from '../components/Page';
 import {PillButton} from '../components/PillButton';
 import {LineList} from '../components/sheets/LineList';
 import {SheetDetailsForm} from '../components/sheets/SheetDetailsForm';
-import {ToastHost} from '../components/ToastHost';
+import {UndoDeletionToast} from '../components/sheets/UndoDeletionToast';
 import {ROUTES} from '../constants/routes';
 import {useDraft, useDraftActions} from '../contexts/DraftContext';
 import {useMutations} from '../contexts/ServicesContext';
@@ -25,7 +25,6 @@ export const SheetEditorScreen = ({navigation, route}) => {
   const [isSubmitted, setIsSubmitted] = useState(false);
   const [capacityError, setCapacityError] = useState(null);
   const listRef = useRef(null);
-  const toastRef = useRef(null);
 
   const {lines} = sheet;
   const {rows, listError} = useMemo(() => proofreadLines(lines), [lines]);
@@ -33,26 +32,8 @@ export const SheetEditorScreen = ({navigation, route}) => {
   const footerError = isSubmitted ? listError ?? capacityError : null;
 
   const openLineEditor = useCallback(
-    line => {
-      // Undo restores a snapshot, which a later edit would make obsolete.
-      toastRef.current.hideToast();
-      navigation.navigate(ROUTES.lineEditor, {lineId: line?.id});
-    },
+    line => navigation.navigate(ROUTES.lineEditor, {lineId: line?.id}),
     [navigation],
-  );
-
-  const deleteWithUndo = useCallback(
-    line => {
-      deleteLine(line);
-      toastRef.current.showToast({
-        message: t('sheetEditor.lineDeleted', {
-          type: t(`lineTypes.${line.type}`),
-          mileage: line.atMileage,
-        }),
-        action: {label: t('common.undo'), onPress: () => updateDraft({lines})},
-      });
-    },
-    [deleteLine, lines, t, updateDraft],
   );
 
   const submitSheet = () => {
@@ -111,9 +92,9 @@ export const SheetEditorScreen = ({navigation, route}) => {
         rows={rows}
         keyTime={sheet.keyTime}
         onEdit={openLineEditor}
-        onDelete={deleteWithUndo}
+        onDelete={deleteLine}
       />
-      <ToastHost ref={toastRef} />
+      <UndoDeletionToast />
       <ConfirmationModal {...confirmation} />
     </Page>
   );

@@ -1,5 +1,5 @@
 const DECIMAL_PATTERN = /^[+-]?(\d+\.?\d*|\.\d+)$/;
-const THOUSANDS_PATTERN = /^([1-9])[,. ](\d{3})$/;
+const DIGIT_GROUP_PATTERN = /^([1-9])[, ](\d{3})$/;
 
 const normalizeText = (text, decimals) => {
   const trimmedText = text
@@ -7,10 +7,10 @@ const normalizeText = (text, decimals) => {
     .replace(/[\u200b-\u200f]/g, '')
     .replace(/[−–]/g, '-')
     .trim();
-  // In an integer field "2,100" can only be a digit grouping.
+  // "2,100" is a digit grouping unless the field takes three decimals.
   const ungroupedText =
-    decimals === 0
-      ? trimmedText.replace(THOUSANDS_PATTERN, '$1$2')
+    decimals < 3
+      ? trimmedText.replace(DIGIT_GROUP_PATTERN, '$1$2')
       : trimmedText;
   // A space between digits stays, because "12 4" could be 124 or 12.4.
   return ungroupedText.replace(/\s*[,.]\s*/g, '.').replace(/^([+-])\s+/, '$1');

@@ -11,6 +11,8 @@ const LINE_HEIGHT = 1.2;
 const DIGIT_CENTER = 0.65;
 
 const UNIT_CHARACTER_WIDTH = 10;
+// Glyph widths are rounded to pixels, and an exact fit would be truncated.
+const ROUNDING_MARGIN = 4;
 
 const estimateEmWidth = text =>
   [...text].reduce(
@@ -36,7 +38,12 @@ export const FittedFigure = ({
   const unitWidth = unit.length * UNIT_CHARACTER_WIDTH;
   const fontSize = Math.max(
     1,
-    Math.floor(Math.min((width - unitWidth) / emWidth, height / DIGIT_HEIGHT)),
+    Math.floor(
+      Math.min(
+        (width - unitWidth - ROUNDING_MARGIN) / emWidth,
+        height / DIGIT_HEIGHT,
+      ),
+    ),
   );
 
   // The line box is taller than the digits and overhangs this view. A smaller
