@@ -1,4 +1,3 @@
-import {I18nextProvider} from 'react-i18next';
 import {StatusBar} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
 import {
@@ -9,24 +8,21 @@ import {CrashBoundary} from './src/components/CrashBoundary';
 import {DevicesProvider} from './src/contexts/DevicesContext';
 import {DraftProvider} from './src/contexts/DraftContext';
 import {ServicesProvider} from './src/contexts/ServicesContext';
-import {i18n} from './src/i18n';
 import {RootNavigator} from './src/navigation/RootNavigator';
 
 export const App = ({devices}) => (
   <GestureHandlerRootView>
     <SafeAreaProvider initialMetrics={initialWindowMetrics}>
       <StatusBar barStyle="dark-content" />
-      <I18nextProvider i18n={i18n}>
-        <DevicesProvider value={devices}>
-          <ServicesProvider>
-            <CrashBoundary>
-              <DraftProvider>
-                <RootNavigator />
-              </DraftProvider>
-            </CrashBoundary>
-          </ServicesProvider>
-        </DevicesProvider>
-      </I18nextProvider>
+      <DevicesProvider value={devices}>
+        <ServicesProvider>
+          <CrashBoundary>
+            <DraftProvider>
+              <RootNavigator />
+            </DraftProvider>
+          </CrashBoundary>
+        </ServicesProvider>
+      </DevicesProvider>
     </SafeAreaProvider>
   </GestureHandlerRootView>
 );

@@ -39,7 +39,7 @@ export const ControlPanel = ({
         </button>
         <div className="row">
           <button onClick={onRotate}>Rotate</button>
-          <button onClick={onRestart}>Restart app</button>
+          <button onClick={onRestart}>Restart</button>
           <button onClick={onErase}>Erase data</button>
         </div>
       </PanelSection>

@@ -1,6 +1,7 @@
 import {createRoot} from 'react-dom/client';
 import {App} from '../../App';
 import {ControlPanel} from './ControlPanel';
+import {ignoreClicksAfterDrag} from './mouseAsTouch';
 import {storeSampleRide} from './sampleRide';
 import {createSimulator} from './simulator';
 
@@ -14,6 +15,7 @@ const mountApp = () => {
   return root;
 };
 
+ignoreClicksAfterDrag();
 let appRoot = mountApp();
 
 const restartApp = async prepareStorage => {

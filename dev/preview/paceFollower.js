@@ -1,8 +1,10 @@
 import {compileSchedule} from '../../src/timing/compileSchedule';
 import {getScheduledMph} from '../../test/standIns/pace';
 
-// The simulated rider leaves this long after key time, to ride inside the minute.
+// The simulated rider creeps 0.01 mi before taking up the pace. That keeps them
+// inside their minute, and makes each stop fall just past its reset marker.
 const PACE_LAG_SEC = 10;
+const CREEP_MPH = 3.6;
 
 /** Learns the active ride by observing `storage`, and reports its scheduled speed. */
 export const createPaceFollower = storage => {
@@ -28,6 +30,9 @@ export const createPaceFollower = storage => {
     }
     const elapsedSec =
       (deviceTime - session.keyAt) / 1000 + (settings?.clockOffsetSec ?? 0);
+    if (elapsedSec > 0 && elapsedSec <= PACE_LAG_SEC) {
+      return CREEP_MPH;
+    }
     return getScheduledMph(schedules.get(sheet), elapsedSec - PACE_LAG_SEC);
   };
 

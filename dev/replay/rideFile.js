@@ -17,7 +17,7 @@ import {COMMAND_NAMES, READOUT_FIELDS} from './playRide';
 const STEP_KINDS = ['do', 'setMileage', 'fix', 'packet', 'read'];
 
 const StepSchema = v.pipe(
-  v.strictObject({
+  v.object({
     t: v.number(),
     do: v.optional(v.picklist(COMMAND_NAMES)),
     setMileage: v.optional(

@@ -1,3 +1,4 @@
+import {useState} from 'react';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Modal from 'react-native-modal';
 import {
@@ -9,11 +10,7 @@ import {Typography} from './Typography';
 
 const ANIMATION_MS = 160;
 
-/**
- * A bottom sheet. In landscape it takes the right half, beside the status,
- * unless `isWide`.
- */
-export const BottomModal = ({
+const AnimatedSheet = ({
   isVisible,
   title,
   isDark,
@@ -72,6 +69,18 @@ export const BottomModal = ({
       </View>
     </Modal>
   );
+};
+
+/**
+ * A bottom sheet, mounted when it first opens. In landscape it takes the right
+ * half, beside the status, unless `isWide`.
+ */
+export const BottomModal = props => {
+  const [hasOpened, setHasOpened] = useState(false);
+  if (props.isVisible && !hasOpened) {
+    setHasOpened(true);
+  }
+  return hasOpened && <AnimatedSheet {...props} />;
 };
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {COLORS, RIDE_COLORS} from '../constants/theme';
+import {t} from '../i18n';
 import {BottomModal} from './BottomModal';
 import {Columns} from './Columns';
 import {PillButton} from './PillButton';
@@ -13,8 +13,6 @@ export const ConfirmationPrompt = ({
   onConfirm,
   onClose,
 }) => {
-  const {t} = useTranslation();
-
   const handleConfirm = () => {
     onClose();
     onConfirm();

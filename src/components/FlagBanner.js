@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useObservable} from '../hooks/useObservable';
+import {t} from '../i18n';
 import {NoticeBanner} from './NoticeBanner';
 
 /** Shows `message` while the boolean observable `flag` is true. */
 export const FlagBanner = ({flag, message, tone, isDismissible, style}) => {
-  const {t} = useTranslation();
   const isSet = useObservable(flag);
   const dismissAction = {
     label: t('common.dismiss'),

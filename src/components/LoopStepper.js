@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BackIcon, ForwardIcon} from '../assets/icons/strokeIcons';
 import {COLORS, RIDE_COLORS} from '../constants/theme';
+import {t} from '../i18n';
 import {RoundButton} from './RoundButton';
 import {Typography} from './Typography';
 
@@ -12,7 +12,6 @@ const DARK_COLORS = {
 };
 
 export const LoopStepper = ({loop, loopCount, isDark, onChange}) => {
-  const {t} = useTranslation();
   const colors = isDark ? DARK_COLORS : LIGHT_COLORS;
 
   return (

@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {
   useSafeAreaFrame,
@@ -6,6 +5,7 @@ import {
 } from 'react-native-safe-area-context';
 import {BackIcon} from '../assets/icons/strokeIcons';
 import {COLORS, SIZES} from '../constants/theme';
+import {t} from '../i18n';
 import {TouchTarget} from './TouchTarget';
 import {Typography} from './Typography';
 
@@ -14,7 +14,6 @@ const MIN_TWO_ROW_SCREEN_HEIGHT = 740;
 
 /** The header of a tab or, with `onBack`, of a pushed screen. */
 export const PageHeader = ({title, onBack, action}) => {
-  const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const {height} = useSafeAreaFrame();
   const isSingleRow = Boolean(onBack) && height < MIN_TWO_ROW_SCREEN_HEIGHT;

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useDevices} from '../contexts/DevicesContext';
+import {t} from '../i18n';
 import {NoticeBanner} from './NoticeBanner';
 
 const SYSTEM_SETTINGS_PROBLEMS = [
@@ -12,7 +12,6 @@ const SYSTEM_SETTINGS_PROBLEMS = [
 
 /** `fallbackAction` is offered for a problem that system settings cannot solve. */
 export const ProblemBanner = ({problem, fallbackAction, tone}) => {
-  const {t} = useTranslation();
   const {systemSettings} = useDevices();
   const action = SYSTEM_SETTINGS_PROBLEMS.includes(problem)
     ? {

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useServices} from '../contexts/ServicesContext';
+import {t} from '../i18n';
 import {FlagBanner} from './FlagBanner';
 
 /** Reports what could not be saved, read or resumed. */
 export const StorageBanners = () => {
-  const {t} = useTranslation();
   const {hasStorageFailure, records, rideController} = useServices();
   const dismissibleFlags = {
     sheetsDamaged: records.sheets.wasDamaged,

@@ -1,10 +1,11 @@
-import {useImperativeHandle, useRef, useState} from 'react';
-import {AccessibilityInfo, StyleSheet, View} from 'react-native';
+import {useEffect, useRef, useState} from 'react';
+import {AccessibilityInfo, Animated, StyleSheet, View} from 'react-native';
 import {NotifierRoot} from 'react-native-notifier';
 import {COLORS, RADII, RIDE_COLORS} from '../constants/theme';
 import {Typography} from './Typography';
 
 const DEFAULT_DURATION_MS = 6000;
+const SLIDE_MS = 200;
 
 const Toast = ({title, actionLabel, rideHeight}) => {
   const isRide = rideHeight !== undefined;
@@ -40,28 +41,35 @@ const Toast = ({title, actionLabel, rideHeight}) => {
   );
 };
 
+// The notifier slides from the top; this mirrors it to slide from the bottom.
+const getContainerStyle = translateY => ({
+  ...styles.container,
+  transform: [{translateY: Animated.multiply(translateY, -1)}],
+});
+
 /**
- * Shows toasts at the bottom of its parent. `ref.showToast` takes
- * `{message, action, durationMs}`; a tap anywhere on the toast runs the action.
+ * Shows each new `toast` at the bottom of the parent view.
  *
+ * @param {?{message, action, durationMs}} toast A tap anywhere runs `action`.
  * @param {?number} rideHeight Selects the dashboard's look, at this height.
  */
-export const ToastHost = ({ref, rideHeight}) => {
+export const ToastHost = ({toast, rideHeight}) => {
   const notifierRef = useRef(null);
   const [isShown, setIsShown] = useState(false);
 
-  useImperativeHandle(ref, () => ({
-    showToast: ({message, action, durationMs = DEFAULT_DURATION_MS}) => {
-      AccessibilityInfo.announceForAccessibility(message);
+  useEffect(() => {
+    if (toast) {
+      AccessibilityInfo.announceForAccessibility(toast.message);
       notifierRef.current.showNotification({
-        title: message,
-        duration: durationMs,
-        componentProps: {actionLabel: action?.label, rideHeight},
-        onPress: action?.onPress,
+        title: toast.message,
+        duration: toast.durationMs ?? DEFAULT_DURATION_MS,
+        componentProps: {actionLabel: toast.action?.label},
+        onPress: toast.action?.onPress,
       });
-    },
-    hideToast: () => notifierRef.current.clearQueue(true),
-  }));
+    } else {
+      notifierRef.current.clearQueue(true);
+    }
+  }, [toast]);
 
   // The notifier keeps a hidden toast mounted off screen.
   return (
@@ -70,9 +78,10 @@ export const ToastHost = ({ref, rideHeight}) => {
         ref={notifierRef}
         omitGlobalMethodsHookup
         Component={Toast}
-        animationDuration={0}
+        componentProps={{rideHeight}}
+        animationDuration={rideHeight === undefined ? SLIDE_MS : 0}
         swipeEnabled={false}
-        containerStyle={styles.container}
+        containerStyle={getContainerStyle}
         onShown={() => setIsShown(true)}
         onHidden={() => setIsShown(false)}
       />

@@ -1,7 +1,7 @@
 import {useNavigation, usePreventRemove} from '@react-navigation/native';
 import {useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Keyboard} from 'react-native';
+import {t} from '../i18n';
 
 /**
  * Intercepts leaving the screen while `isDirty`.
@@ -10,7 +10,6 @@ import {Keyboard} from 'react-native';
  *   goes back without asking.
  */
 export const useDiscardGuard = isDirty => {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const [isAsking, setIsAsking] = useState(false);
   const canLeaveRef = useRef(false);

@@ -3,7 +3,7 @@ import {parseIsoDate} from '../utils/dates';
 import {formatMileage} from '../utils/format';
 import en from './en.json';
 
-export const i18n = createInstance();
+const i18n = createInstance();
 
 i18n.init({
   lng: 'en',
@@ -14,18 +14,21 @@ i18n.init({
 });
 i18n.services.formatter.add('mileage', formatMileage);
 
+// The language never changes at run time, so components need no subscription.
+export const {t} = i18n;
+
 /** Returns the message of a `{code, ...parameters}` error, or null for none. */
 export const translateError = error =>
-  error ? i18n.t(`errors.${error.code}`, error) : null;
+  error ? t(`errors.${error.code}`, error) : null;
 
 /** @returns {{day: number, month: string, full: string}} */
 export const translateDate = isoDate => {
   const date = parseIsoDate(isoDate);
   const day = date.getDate();
-  const month = i18n.t(`dates.months.${date.getMonth()}`);
+  const month = t(`dates.months.${date.getMonth()}`);
   return {
     day,
     month,
-    full: i18n.t('dates.full', {day, month, year: date.getFullYear()}),
+    full: t('dates.full', {day, month, year: date.getFullYear()}),
   };
 };

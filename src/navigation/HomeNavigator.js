@@ -1,10 +1,10 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {RouteSheetIcon, SlidersIcon} from '../assets/icons/strokeIcons';
 import {ROUTES} from '../constants/routes';
 import {COLORS, FONTS} from '../constants/theme';
+import {t} from '../i18n';
 import {RouteSheetsScreen} from '../screens/RouteSheetsScreen';
 import {SettingsScreen} from '../screens/SettingsScreen';
 
@@ -13,7 +13,6 @@ const Tabs = createBottomTabNavigator();
 const TAB_BAR_HEIGHT = 60;
 
 export const HomeNavigator = () => {
-  const {t} = useTranslation();
   const insets = useSafeAreaInsets();
 
   return (

@@ -28,6 +28,8 @@ export const startRideRunner = ({
   let session = initialSession;
   let source = null;
   let measuredAt = null;
+  // From a loss of signal until the sample that makes up for it.
+  let isMileageHeld = true;
   let savedAt = null;
   let tickTimer = null;
   const beeper = createBeeper({sound, settings});
@@ -56,6 +58,7 @@ export const startRideRunner = ({
       measuredAt,
       previousReadout: readout.getValue(),
     });
+    isMileageHeld = isMileageHeld || newReadout.signal === 'none';
     beeper.handleReadout(newReadout);
 
     // Each delay is derived from the clock, so timer latency cannot accumulate.
@@ -103,6 +106,7 @@ export const startRideRunner = ({
     };
     const isCounted = deltaMiles > 0 && action.at > session.keyAt;
     measuredAt = isCounted && isMoving(speedMph) ? action.at : null;
+    isMileageHeld = false;
 
     const breakNotice = dispatch(action, {shouldSave: isBaseline});
     if (isEstimated && isCounted) {
@@ -151,9 +155,8 @@ export const startRideRunner = ({
     /** Applies and saves an action of the rider. */
     dispatchRiderAction: action => {
       measuredAt = null;
-      const {hasSignal} = source.getReading();
       return dispatch(
-        {...action, at: getClockNow(), hasSignal},
+        {...action, at: getClockNow(), isMileageHeld},
         {shouldSave: true},
       );
     },

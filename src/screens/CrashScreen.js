@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SafeAreaView} from 'react-native-safe-area-context';
 import {CautionIcon} from '../assets/icons/strokeIcons';
@@ -8,9 +7,9 @@ import {PillButton} from '../components/PillButton';
 import {COLORS} from '../constants/theme';
 import {useServices} from '../contexts/ServicesContext';
 import {useObservable} from '../hooks/useObservable';
+import {t} from '../i18n';
 
 export const CrashScreen = ({onRetry}) => {
-  const {t} = useTranslation();
   const isRiding = useObservable(
     useServices().rideController.activeRide,
     Boolean,

@@ -1,14 +1,13 @@
-import {useTranslation} from 'react-i18next';
 import {StatusBar, StyleSheet, View} from 'react-native';
 import {LAUNCH_MARK_SIZE} from '../assets/icons/brandMark';
 import {BrandMarkIcon} from '../assets/icons/BrandMarkIcon';
 import {FlagBanner} from '../components/FlagBanner';
 import {COLORS, SIZES} from '../constants/theme';
 import {useServices} from '../contexts/ServicesContext';
+import {t} from '../i18n';
 
 /** Continues the native launch screen until storage has been read. */
 export const LaunchScreen = () => {
-  const {t} = useTranslation();
   const {hasStorageFailure} = useServices();
 
   return (

@@ -1,5 +1,4 @@
 import {useMemo, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Columns} from '../components/Columns';
 import {ConfirmationModal} from '../components/ConfirmationModal';
 import {LoopStepper} from '../components/LoopStepper';
@@ -11,7 +10,7 @@ import {LastAddedLine} from '../components/sheets/LastAddedLine';
 import {LineFields} from '../components/sheets/LineFields';
 import {useDraft, useDraftActions} from '../contexts/DraftContext';
 import {useDiscardGuard} from '../hooks/useDiscardGuard';
-import {translateError} from '../i18n';
+import {t, translateError} from '../i18n';
 import {
   createEmptyForm,
   createFormFromLine,
@@ -22,7 +21,6 @@ import {
 import {LINE_TYPES, countLoops} from '../sheets/lines';
 
 export const LineEditorScreen = ({navigation, route}) => {
-  const {t} = useTranslation();
   const {sheet} = useDraft();
   const {saveLine, deleteLine} = useDraftActions();
   const {lines} = sheet;

@@ -1,5 +1,4 @@
-import {useCallback, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {useCallback, useState} from 'react';
 import {AddIcon, RouteSheetIcon} from '../assets/icons/strokeIcons';
 import {IllustratedMessage} from '../components/IllustratedMessage';
 import {Page, PageScrollView} from '../components/Page';
@@ -14,7 +13,7 @@ import {COLORS} from '../constants/theme';
 import {useDevices} from '../contexts/DevicesContext';
 import {useDraftActions} from '../contexts/DraftContext';
 import {useServices, useSheets} from '../contexts/ServicesContext';
-import {translateError} from '../i18n';
+import {t, translateError} from '../i18n';
 import {
   createSheet,
   duplicateSheet,
@@ -22,13 +21,12 @@ import {
 } from '../sheets/sheets';
 
 export const RouteSheetsScreen = ({navigation}) => {
-  const {t} = useTranslation();
   const {clock} = useDevices();
   const {mutations, rideController} = useServices();
   const {openDraft} = useDraftActions();
   const sheets = useSheets();
   const [menuSheet, setMenuSheet] = useState(null);
-  const toastRef = useRef(null);
+  const [toast, setToast] = useState(null);
 
   const openSheet = useCallback(
     (sheet, {isNew = false} = {}) => {
@@ -50,9 +48,7 @@ export const RouteSheetsScreen = ({navigation}) => {
     const error = mutations.saveSheet(
       duplicateSheet(clock.now(), sheet, t('sheets.copySuffix')),
     );
-    if (error) {
-      toastRef.current.showToast({message: translateError(error)});
-    }
+    setToast(error && {message: translateError(error)});
   };
 
   return (
@@ -88,7 +84,7 @@ export const RouteSheetsScreen = ({navigation}) => {
           onShowMenu={setMenuSheet}
         />
       )}
-      <ToastHost ref={toastRef} />
+      <ToastHost toast={toast} />
       {menuSheet && (
         <SheetMenuModal
           sheet={menuSheet}

@@ -1,11 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {Page, PageScrollView} from '../components/Page';
 import {PairedSensor} from '../components/pairing/PairedSensor';
 import {SensorScanner} from '../components/pairing/SensorScanner';
 import {useSettings} from '../contexts/ServicesContext';
+import {t} from '../i18n';
 
 export const SensorPairingScreen = ({navigation}) => {
-  const {t} = useTranslation();
   const {sensorId} = useSettings();
 
   return (

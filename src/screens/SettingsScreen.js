@@ -1,4 +1,3 @@
-import {useTranslation} from 'react-i18next';
 import {version} from '../../package.json';
 import {Page, PageScrollView} from '../components/Page';
 import {BeepSection} from '../components/settings/BeepSection';
@@ -6,21 +5,18 @@ import {ClockSection} from '../components/settings/ClockSection';
 import {SourceSection} from '../components/settings/SourceSection';
 import {StorageBanners} from '../components/StorageBanners';
 import {Typography} from '../components/Typography';
+import {t} from '../i18n';
 
-export const SettingsScreen = () => {
-  const {t} = useTranslation();
-
-  return (
-    <Page title={t('settings.title')}>
-      <PageScrollView>
-        <StorageBanners />
-        <SourceSection />
-        <ClockSection />
-        <BeepSection />
-        <Typography variant="hint" isCentered>
-          {t('settings.version', {version})}
-        </Typography>
-      </PageScrollView>
-    </Page>
-  );
-};
+export const SettingsScreen = () => (
+  <Page title={t('settings.title')}>
+    <PageScrollView>
+      <StorageBanners />
+      <SourceSection />
+      <ClockSection />
+      <BeepSection />
+      <Typography variant="hint" isCentered>
+        {t('settings.version', {version})}
+      </Typography>
+    </PageScrollView>
+  </Page>
+);

@@ -1,5 +1,4 @@
 import {useCallback, useMemo, useRef, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Columns} from '../components/Columns';
 import {ConfirmationModal} from '../components/ConfirmationModal';
 import {NoticeBanner} from '../components/NoticeBanner';
@@ -12,12 +11,11 @@ import {ROUTES} from '../constants/routes';
 import {useDraft, useDraftActions} from '../contexts/DraftContext';
 import {useMutations} from '../contexts/ServicesContext';
 import {useDiscardGuard} from '../hooks/useDiscardGuard';
-import {translateError} from '../i18n';
+import {t, translateError} from '../i18n';
 import {proofreadLines} from '../sheets/proofreading';
 import {normalizeName, validateName} from '../sheets/validation';
 
 export const SheetEditorScreen = ({navigation, route}) => {
-  const {t} = useTranslation();
   const {saveSheet} = useMutations();
   const {sheet, isDirty} = useDraft();
   const {updateDraft, deleteLine} = useDraftActions();

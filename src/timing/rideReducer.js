@@ -103,10 +103,10 @@ const zeroMileage = (course, session, {loop}) =>
     snapToResume,
   );
 
-/** Applies a manual change, and records it for addSample if made without signal. */
+/** Applies a manual change, and records it for addSample if the mileage is held. */
 const applyCorrection = (course, session, action, changeMileage) => {
   const newSession = changeMileage(course, session, action);
-  if (action.hasSignal || action.at < session.keyAt) {
+  if (!action.isMileageHeld || action.at < session.keyAt) {
     return newSession;
   }
   const {addedMiles = 0, isExact = false} = session.outageCorrection ?? {};

@@ -101,10 +101,10 @@ const createDriver = (page, devTools) => {
       await waitForFrames();
     },
     /** Presses `locator` until `waitForRelease` resolves. */
-    hold: async (locator, waitForRelease) => {
+    hold: async (locator, waitForRelease, releaseType = 'touchCancel') => {
       await dispatchTouch('touchStart', await findCenter(locator));
       await waitForRelease();
-      await dispatchTouch('touchCancel');
+      await dispatchTouch(releaseType);
     },
     openKeypad: () =>
       app.hold(page.getByRole('slider', {name: 'Mileage'}), () =>
@@ -127,13 +127,6 @@ const createDriver = (page, devTools) => {
 
     setControls: changes =>
       page.evaluate(values => window.simulator.setControls(values), changes),
-    setTimeAfterKey: async seconds => {
-      await page.evaluate(
-        time => window.simulator.devices.clock.setTime(time),
-        getTimeAfterKey(seconds - 1),
-      );
-      await app.advanceSeconds(1);
-    },
     advanceSeconds: async seconds => {
       await page.evaluate(
         ms => window.simulator.devices.clock.advanceBy(ms),
@@ -173,7 +166,6 @@ export const openApp = async (
   });
 
   const page = await context.newPage();
-  page.setDefaultTimeout(Number(process.env.TMP_TO ?? 30000));
   const devTools = await context.newCDPSession(page);
   await devTools.send('Emulation.setSafeAreaInsetsOverride', {insets});
   await page.goto(url);

@@ -1,9 +1,7 @@
 import {DateTimePickerAndroid} from '@react-native-community/datetimepicker';
 import {fireEvent, render, screen} from '@testing-library/react-native';
-import {I18nextProvider} from 'react-i18next';
 import {Platform} from 'react-native';
 import {NativeDateTimePicker} from '../../src/devices/NativeDateTimePicker';
-import {i18n} from '../../src/i18n';
 
 jest.mock(
   'react-native-safe-area-context',
@@ -14,15 +12,13 @@ jest.useFakeTimers();
 const PICKED_DATE = new Date(2020, 0, 1, 9, 24);
 
 const createPicker = onConfirm => (
-  <I18nextProvider i18n={i18n}>
-    <NativeDateTimePicker
-      mode="time"
-      title="Key time"
-      value={new Date(2020, 0, 1, 9)}
-      onConfirm={onConfirm}
-      onCancel={() => {}}
-    />
-  </I18nextProvider>
+  <NativeDateTimePicker
+    mode="time"
+    title="Key time"
+    value={new Date(2020, 0, 1, 9)}
+    onConfirm={onConfirm}
+    onCancel={() => {}}
+  />
 );
 
 test('iOS confirms the spun time on Done', () => {

@@ -104,3 +104,13 @@ test('a notice gives the distance estimated for a GPS outage', async () => {
     {type: 'gapEstimated', miles: expect.closeTo(0.3, 1)},
   ]);
 });
+
+test('miles typed between a reconnection and its first packet do not count twice', async () => {
+  const phone = await startRidingPhone({settings: SENSOR_SETTINGS});
+  await rideWithoutSignal(phone, 50);
+  phone.setSensorInRange(true);
+  await phone.advanceTo(phone.clock.now() + 5000);
+  phone.getRide().setMileage(0.5);
+  await rideWithSignal(phone, 10);
+  expectMileage(phone, 0.6);
+});

@@ -1,7 +1,7 @@
 import {compileCourse} from '../../src/timing/course';
 import {reduceRide} from '../../src/timing/rideReducer';
 import {createSession} from '../../src/timing/session';
-import {KEY_AT, getTimeAfterKey} from './builders';
+import {getTimeAfterKey} from './builders';
 
 /** A session, as it is stored, of a rider who has typed in `mileage`. */
 export const buildSession = (
@@ -17,8 +17,6 @@ export const buildSession = (
     type: 'setMileage',
     mileage,
     loop,
-    at: KEY_AT,
-    hasSignal: true,
   };
   return {
     ...reduceRide(compileCourse(sheet), session, action),

@@ -13,7 +13,6 @@ export const createTimedRide = (lines, sheetFields) => {
     const defaults = {
       since: getTimeAfterKey(1),
       at: getTimeAfterKey(2),
-      hasSignal: true,
     };
     ride.session = reduceRide(course, ride.session, {...defaults, ...action});
     return ride;

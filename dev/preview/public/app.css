@@ -30,3 +30,11 @@ body,
   overflow: hidden;
   user-select: none;
 }
+
+/* A covered screen keeps its size, as on a phone. At size 0 a FlashList mounts all of its rows. */
+#app :is([aria-hidden='true'], [hidden])[style*='display: none'] {
+  display: flex !important;
+  content-visibility: hidden;
+  pointer-events: none !important;
+  opacity: 0;
+}

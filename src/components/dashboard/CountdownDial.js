@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RIDE_COLORS} from '../../constants/theme';
 import {useReadout} from '../../contexts/RideContext';
+import {t} from '../../i18n';
 import {formatClockTime, formatDuration} from '../../utils/format';
 import {clamp} from '../../utils/numbers';
 import {CountdownTrack} from './CountdownTrack';
@@ -12,7 +12,6 @@ import {RideText} from './RideText';
 const MIN_CIRCLE_DIAMETER = 270;
 
 export const CountdownDial = ({width, height}) => {
-  const {t} = useTranslation();
   const state = useReadout(readout => readout.state);
   const remainingSec = useReadout(({countdown}) => countdown);
   const totalSec = useReadout(({countdownTotalSec}) => countdownTotalSec);

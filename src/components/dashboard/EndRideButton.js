@@ -1,13 +1,12 @@
 import {useEffect, useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {BackHandler} from 'react-native';
 import {useServices} from '../../contexts/ServicesContext';
+import {t} from '../../i18n';
 import {ConfirmationModal} from '../ConfirmationModal';
 import {TopBarChip} from './TopBarChip';
 
 /** Ends the ride after a confirmation, which Android's back button also opens. */
 export const EndRideButton = () => {
-  const {t} = useTranslation();
   const {rideController} = useServices();
   const [isAsking, setIsAsking] = useState(false);
 

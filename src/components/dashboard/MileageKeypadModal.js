@@ -1,11 +1,10 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RANGES} from '../../constants/limits';
 import {RIDE_COLORS} from '../../constants/theme';
 import {useReadout, useRide} from '../../contexts/RideContext';
 import {useIsLandscape} from '../../hooks/useIsLandscape';
-import {translateError} from '../../i18n';
+import {t, translateError} from '../../i18n';
 import {formatMileage} from '../../utils/format';
 import {parseNumber} from '../../utils/parseNumber';
 import {BottomModal} from '../BottomModal';
@@ -25,7 +24,6 @@ const parseLoopMileage = (text, {endMileage}) => {
 };
 
 const MileageEntry = ({onClose}) => {
-  const {t} = useTranslation();
   const isLandscape = useIsLandscape();
   const {loops, setMileage} = useRide();
   const currentMileage = useReadout(({mileage}) => formatMileage(mileage));

@@ -1,14 +1,13 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useReadout, useRide} from '../../contexts/RideContext';
+import {t} from '../../i18n';
 import {formatMileage} from '../../utils/format';
 import {TouchTarget} from '../TouchTarget';
 import {FigureTile} from './FigureTile';
 import {MileageKeypadModal} from './MileageKeypadModal';
 
 const MileageControl = ({onOpenKeypad}) => {
-  const {t} = useTranslation();
   const {loops, swipeMileage} = useRide();
   const text = useReadout(({mileage}) => formatMileage(mileage));
   const loop = useReadout(readout => readout.loop);

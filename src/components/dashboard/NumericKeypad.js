@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {BackspaceIcon} from '../../assets/icons/strokeIcons';
 import {RADII, RIDE_COLORS, SIZES} from '../../constants/theme';
+import {t} from '../../i18n';
 import {TouchTarget} from '../TouchTarget';
 import {RideText} from './RideText';
 
@@ -15,7 +15,6 @@ const KEY_ROWS = [
 
 /** Keys large enough for gloves, which the system keyboard's are not. */
 export const NumericKeypad = ({text, maxLength, onChangeText}) => {
-  const {t} = useTranslation();
   const keyLabels = {
     '.': t('dashboard.decimalPoint'),
     [BACKSPACE]: t('dashboard.backspace'),

@@ -1,5 +1,5 @@
-import {useTranslation} from 'react-i18next';
 import {useReadout} from '../../contexts/RideContext';
+import {t} from '../../i18n';
 import {padTwoDigits} from '../../utils/dates';
 import {NO_VALUE, formatMileage} from '../../utils/format';
 import {FigureTile} from './FigureTile';
@@ -7,7 +7,6 @@ import {FigureTile} from './FigureTile';
 // Each tile selects its own text, so a readout renders only those that changed.
 
 export const KeySecondsTile = () => {
-  const {t} = useTranslation();
   const text = useReadout(({keySeconds}) => padTwoDigits(keySeconds));
   return (
     <FigureTile
@@ -20,7 +19,6 @@ export const KeySecondsTile = () => {
 };
 
 export const NextPossibleTile = () => {
-  const {t} = useTranslation();
   const text = useReadout(({nextPossible}) =>
     nextPossible === null ? NO_VALUE : formatMileage(nextPossible),
   );
@@ -35,7 +33,6 @@ export const NextPossibleTile = () => {
 };
 
 export const NextBreakTile = () => {
-  const {t} = useTranslation();
   const type = useReadout(({nextBreak}) => nextBreak?.type ?? 'reset');
   const text = useReadout(({nextBreak}) =>
     nextBreak ? formatMileage(nextBreak.atMileage) : NO_VALUE,
@@ -52,7 +49,6 @@ export const NextBreakTile = () => {
 };
 
 export const SheetSpeedTile = () => {
-  const {t} = useTranslation();
   const text = useReadout(({sheetMph}) => String(sheetMph));
   return (
     <FigureTile
@@ -66,7 +62,6 @@ export const SheetSpeedTile = () => {
 };
 
 export const ActualSpeedTile = () => {
-  const {t} = useTranslation();
   const text = useReadout(({signal, speedMph}) =>
     signal === 'none' ? NO_VALUE : String(Math.round(speedMph)),
   );

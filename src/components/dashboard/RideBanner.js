@@ -1,12 +1,11 @@
-import {useTranslation} from 'react-i18next';
 import {useReadout} from '../../contexts/RideContext';
 import {useServices} from '../../contexts/ServicesContext';
+import {t} from '../../i18n';
 import {FlagBanner} from '../FlagBanner';
 import {ProblemBanner} from '../ProblemBanner';
 
 /** Shows at most one banner, to leave room for the status. */
 export const RideBanner = () => {
-  const {t} = useTranslation();
   const {hasStorageFailure, mutations} = useServices();
   const problem = useReadout(readout => readout.problem);
   const switchToGpsAction = {

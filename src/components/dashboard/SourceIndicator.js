@@ -1,15 +1,14 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADII, STATUS_COLORS} from '../../constants/theme';
 import {useReadout} from '../../contexts/RideContext';
 import {useMutations, useSettings} from '../../contexts/ServicesContext';
+import {t} from '../../i18n';
 import {ConfirmationModal} from '../ConfirmationModal';
 import {TopBarChip} from './TopBarChip';
 
 /** Shows the signal. With a paired sensor, a tap offers the other source. */
 export const SourceIndicator = () => {
-  const {t} = useTranslation();
   const signal = useReadout(readout => readout.signal);
   const {source, sensorId} = useSettings();
   const {updateSettings} = useMutations();

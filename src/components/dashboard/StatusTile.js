@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADII, RIDE_COLORS, STATUS_COLORS} from '../../constants/theme';
 import {useReadout} from '../../contexts/RideContext';
+import {t} from '../../i18n';
 import {formatStatusSeconds} from '../../utils/format';
 import {FittedFigure} from './FittedFigure';
 import {MinuteBar} from './MinuteBar';
@@ -17,7 +17,6 @@ const getCapitalsStyle = fontSize => ({
 });
 
 export const StatusTile = ({width, height}) => {
-  const {t} = useTranslation();
   const status = useReadout(readout => readout.status);
   const secondsText = useReadout(formatStatusSeconds);
   const canGo = useReadout(({go}) => go);

@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SIZES} from '../../constants/theme';
 import {useRide} from '../../contexts/RideContext';
+import {t} from '../../i18n';
 import {Columns} from '../Columns';
 import {PillButton} from '../PillButton';
 import {MileageTile} from './MileageTile';
@@ -17,7 +17,6 @@ import {ZeroButton} from './ZeroButton';
 
 /** The six tiles beside or below the status, and the two ride buttons. */
 export const TileGrid = () => {
-  const {t} = useTranslation();
   const {recordCheck} = useRide();
 
   return (

@@ -1,5 +1,4 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Pressable, StyleSheet} from 'react-native';
 import Animated, {
   Easing,
@@ -10,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {COLORS, RADII, RIDE_COLORS, SIZES} from '../../constants/theme';
 import {useRide} from '../../contexts/RideContext';
+import {t} from '../../i18n';
 import {ConfirmationModal} from '../ConfirmationModal';
 import {RideText} from './RideText';
 
@@ -22,7 +22,6 @@ const HOLD_TIMING = {
 };
 
 export const ZeroButton = () => {
-  const {t} = useTranslation();
   const {loops, getZeroLoop, zeroMileage} = useRide();
   const [isAsking, setIsAsking] = useState(false);
   const [loop, setLoop] = useState(0);

@@ -1,10 +1,10 @@
 import {useCallback} from 'react';
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator, StyleSheet, View} from 'react-native';
 import {WheelSensorIcon} from '../../assets/icons/strokeIcons';
 import {COLORS} from '../../constants/theme';
 import {useMutations, useSettings} from '../../contexts/ServicesContext';
 import {useSensorReading} from '../../hooks/useSensorReading';
+import {t} from '../../i18n';
 import {createWheelSource} from '../../mileage/wheel/wheelSource';
 import {NO_VALUE} from '../../utils/format';
 import {Columns} from '../Columns';
@@ -28,7 +28,6 @@ const LiveFigureCard = ({label, text, testID}) => (
 );
 
 export const PairedSensor = () => {
-  const {t} = useTranslation();
   const {updateSettings} = useMutations();
   const {source, sensorId, sensorName, wheelCircMm, calibrationPct} =
     useSettings();

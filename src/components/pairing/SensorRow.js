@@ -1,7 +1,7 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {ForwardIcon} from '../../assets/icons/strokeIcons';
 import {COLORS} from '../../constants/theme';
+import {t} from '../../i18n';
 import {ActionRow} from '../ActionRow';
 import {SurfaceCard} from '../SurfaceCard';
 
@@ -9,7 +9,6 @@ import {SurfaceCard} from '../SurfaceCard';
 const BAR_THRESHOLDS = [-Infinity, -88, -76, -64];
 
 export const SensorRow = ({sensor: {name, rssi}, onPress}) => {
-  const {t} = useTranslation();
   const barCount = BAR_THRESHOLDS.filter(threshold => rssi >= threshold).length;
 
   const bars = (

@@ -1,9 +1,9 @@
-import {useTranslation} from 'react-i18next';
 import {ActivityIndicator} from 'react-native';
 import {WheelSensorIcon} from '../../assets/icons/strokeIcons';
 import {COLORS} from '../../constants/theme';
 import {useMutations} from '../../contexts/ServicesContext';
 import {useSensorReading} from '../../hooks/useSensorReading';
+import {t} from '../../i18n';
 import {createSensorScan} from '../../mileage/wheel/sensorScan';
 import {IllustratedMessage} from '../IllustratedMessage';
 import {ProblemBanner} from '../ProblemBanner';
@@ -11,7 +11,6 @@ import {Typography} from '../Typography';
 import {SensorRow} from './SensorRow';
 
 export const SensorScanner = () => {
-  const {t} = useTranslation();
   const {updateSettings} = useMutations();
   const {reading, restart} = useSensorReading(createSensorScan);
   const {sensors = [], problem, hasTimedOut} = reading ?? {};

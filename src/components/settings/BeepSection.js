@@ -1,9 +1,9 @@
 import Slider from '@react-native-community/slider';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, SIZES} from '../../constants/theme';
 import {useDevices} from '../../contexts/DevicesContext';
 import {useMutations, useSettings} from '../../contexts/ServicesContext';
+import {t} from '../../i18n';
 import {roundToHundredths} from '../../utils/numbers';
 import {Columns} from '../Columns';
 import {PillButton} from '../PillButton';
@@ -13,7 +13,6 @@ import {Typography} from '../Typography';
 import {SettingsSection} from './SettingsSection';
 
 export const BeepSection = () => {
-  const {t} = useTranslation();
   const {sound} = useDevices();
   const settings = useSettings();
   const {updateSettings} = useMutations();

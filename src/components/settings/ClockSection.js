@@ -1,6 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {useMutations} from '../../contexts/ServicesContext';
 import {useClockNow} from '../../hooks/useClockNow';
+import {t} from '../../i18n';
 import {formatClockTime} from '../../utils/format';
 import {PillButton} from '../PillButton';
 import {SurfaceCard} from '../SurfaceCard';
@@ -15,7 +15,6 @@ const LiveClock = () => (
 );
 
 export const ClockSection = () => {
-  const {t} = useTranslation();
   const {syncClock} = useMutations();
 
   return (

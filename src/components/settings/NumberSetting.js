@@ -1,9 +1,8 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
 import {Platform} from 'react-native';
 import {RANGES} from '../../constants/limits';
 import {useMutations, useSettings} from '../../contexts/ServicesContext';
-import {translateError} from '../../i18n';
+import {t, translateError} from '../../i18n';
 import {parseNumber} from '../../utils/parseNumber';
 import {InputField} from '../InputField';
 
@@ -13,7 +12,6 @@ const SIGNED_KEYBOARD =
 
 /** Edits the numeric setting `name`, and saves each valid value at once. */
 export const NumberSetting = ({name, unit}) => {
-  const {t} = useTranslation();
   const {updateSettings} = useMutations();
   const savedValue = useSettings()[name];
   const [lastEdit, setLastEdit] = useState(null);

@@ -1,9 +1,9 @@
 import {useNavigation} from '@react-navigation/native';
-import {useTranslation} from 'react-i18next';
 import {ForwardIcon, WheelSensorIcon} from '../../assets/icons/strokeIcons';
 import {ROUTES} from '../../constants/routes';
 import {COLORS} from '../../constants/theme';
 import {useMutations, useSettings} from '../../contexts/ServicesContext';
+import {t} from '../../i18n';
 import {ActionRow} from '../ActionRow';
 import {Columns} from '../Columns';
 import {NoticeBanner} from '../NoticeBanner';
@@ -14,7 +14,6 @@ import {NumberSetting} from './NumberSetting';
 import {SettingsSection} from './SettingsSection';
 
 export const SourceSection = () => {
-  const {t} = useTranslation();
   const navigation = useNavigation();
   const {source, sensorId, sensorName} = useSettings();
   const {updateSettings} = useMutations();

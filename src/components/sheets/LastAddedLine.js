@@ -1,14 +1,13 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {RADII} from '../../constants/theme';
+import {t} from '../../i18n';
 import {proofreadLines} from '../../sheets/proofreading';
 import {Typography} from '../Typography';
 import {LineSummary} from './LineSummary';
 
 /** Lets the rider check each due time against the print during a run of entries. */
 export const LastAddedLine = memo(({sheet, lineId}) => {
-  const {t} = useTranslation();
   const row = proofreadLines(sheet.lines).rows.find(
     ({line}) => line.id === lineId,
   );

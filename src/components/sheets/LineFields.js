@@ -1,6 +1,5 @@
 import {useEffect, useRef} from 'react';
-import {useTranslation} from 'react-i18next';
-import {translateError} from '../../i18n';
+import {t, translateError} from '../../i18n';
 import {
   DURATION_FIELDS,
   REQUIRED_FIELDS,
@@ -30,7 +29,6 @@ const getFieldRows = type => {
 
 /** The inputs for `form.type`. `durationSec` is shown while the duration is automatic. */
 export const LineFields = ({form, errors, durationSec, onChange, onSubmit}) => {
-  const {t} = useTranslation();
   const inputsRef = useRef({});
   const fieldRows = getFieldRows(form.type);
   const isAutomatic = isDurationAutomatic(form);

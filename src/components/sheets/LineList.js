@@ -1,9 +1,12 @@
 import {FlashList} from '@shopify/flash-list';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {SIZES} from '../../constants/theme';
+import {t} from '../../i18n';
 import {Typography} from '../Typography';
 import {LineRow} from './LineRow';
+
+// Two rows beyond the viewport; the default mounts a second screenful on opening.
+const DRAW_DISTANCE = 120;
 
 const GroupHeading = ({title, columnLabel}) => (
   <View style={styles.heading}>
@@ -14,19 +17,15 @@ const GroupHeading = ({title, columnLabel}) => (
   </View>
 );
 
-const EmptyLineList = () => {
-  const {t} = useTranslation();
-  return (
-    <>
-      <GroupHeading title={t('sheetEditor.lines')} />
-      <Typography variant="body">{t('sheetEditor.noLines')}</Typography>
-    </>
-  );
-};
+const EmptyLineList = () => (
+  <>
+    <GroupHeading title={t('sheetEditor.lines')} />
+    <Typography variant="body">{t('sheetEditor.noLines')}</Typography>
+  </>
+);
 
 /** The rows of proofreadLines under `header`, grouped by loop. */
 export const LineList = ({ref, header, rows, ...rowProps}) => {
-  const {t} = useTranslation();
   const hasLoops = rows.some(({line}) => line.type === 'newLoop');
 
   const renderRow = ({item: row, index}) => {
@@ -54,6 +53,7 @@ export const LineList = ({ref, header, rows, ...rowProps}) => {
     <FlashList
       ref={ref}
       data={rows}
+      drawDistance={DRAW_DISTANCE}
       keyExtractor={row => row.line.id}
       renderItem={renderRow}
       ListHeaderComponent={header}

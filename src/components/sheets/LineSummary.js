@@ -1,7 +1,6 @@
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {COLORS, LINE_TYPE_COLORS} from '../../constants/theme';
-import {translateError} from '../../i18n';
+import {t, translateError} from '../../i18n';
 import {
   formatDueTime,
   formatDuration,
@@ -19,7 +18,6 @@ export const LineSummary = ({
   keyTime,
   style,
 }) => {
-  const {t} = useTranslation();
   const fault =
     translateError(error) ?? (likelyTypo && t(`sheetEditor.${likelyTypo}`));
   const faultColors = error ? ERROR_COLORS : TYPO_COLORS;

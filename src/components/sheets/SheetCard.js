@@ -1,8 +1,7 @@
 import {memo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {OverflowIcon} from '../../assets/icons/strokeIcons';
-import {translateDate} from '../../i18n';
+import {t, translateDate} from '../../i18n';
 import {PillButton} from '../PillButton';
 import {RoundButton} from '../RoundButton';
 import {SurfaceCard} from '../SurfaceCard';
@@ -11,7 +10,6 @@ import {Typography} from '../Typography';
 
 export const SheetCard = memo(
   ({sheet, isNextEvent, onOpen, onRide, onShowMenu}) => {
-    const {t} = useTranslation();
     const {name, keyTime, lines} = sheet;
     const date = translateDate(sheet.eventDate);
     const summary = t('sheets.summary', {keyTime, count: lines.length});

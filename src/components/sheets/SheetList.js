@@ -1,9 +1,9 @@
 import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
-import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {SIZES} from '../../constants/theme';
 import {useDevices} from '../../contexts/DevicesContext';
+import {t} from '../../i18n';
 import {partitionSheets} from '../../sheets/sheets';
 import {formatIsoDate} from '../../utils/dates';
 import {Typography} from '../Typography';
@@ -11,7 +11,6 @@ import {SheetCard} from './SheetCard';
 
 /** Lists upcoming events first, then past ones under their own heading. */
 export const SheetList = ({sheets, header, ...cardProps}) => {
-  const {t} = useTranslation();
   const {clock} = useDevices();
   const today = formatIsoDate(new Date(clock.now()));
   const {upcoming, past} = useMemo(

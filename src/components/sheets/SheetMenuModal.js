@@ -1,5 +1,5 @@
 import {useState} from 'react';
-import {useTranslation} from 'react-i18next';
+import {t} from '../../i18n';
 import {BottomModal} from '../BottomModal';
 import {ConfirmationPrompt} from '../ConfirmationModal';
 import {PillButton} from '../PillButton';
@@ -13,7 +13,6 @@ export const SheetMenuModal = ({
   onDelete,
   onClose,
 }) => {
-  const {t} = useTranslation();
   const [isDeleting, setIsDeleting] = useState(false);
 
   const selectAction = action => {

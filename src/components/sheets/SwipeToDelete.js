@@ -1,0 +1,73 @@
+import {useState} from 'react';
+import {Animated, StyleSheet, View} from 'react-native';
+import {GestureDetector, usePanGesture} from 'react-native-gesture-handler';
+import {COLORS} from '../../constants/theme';
+import {t} from '../../i18n';
+import {Typography} from '../Typography';
+
+const ACTIVATION_DISTANCE = 12;
+const DELETE_DISTANCE = 90;
+
+/**
+ * Calls `onDelete` after a swipe to the left. It has no open state, so a list
+ * can recycle it, and it mounts several times faster than a Swipeable.
+ */
+export const SwipeToDelete = ({onDelete, style, children}) => {
+  const [translateX] = useState(() => new Animated.Value(0));
+  const [isSwiping, setIsSwiping] = useState(false);
+
+  const finishSwipe = () => {
+    translateX.setValue(0);
+    setIsSwiping(false);
+  };
+
+  const gesture = usePanGesture({
+    disableReanimated: true,
+    activeOffsetX: -ACTIVATION_DISTANCE,
+    failOffsetY: [-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE],
+    onActivate: () => setIsSwiping(true),
+    onUpdate: ({translationX}) =>
+      translateX.setValue(Math.min(0, translationX)),
+    onDeactivate: ({canceled, translationX}) => {
+      if (translationX <= -DELETE_DISTANCE && !canceled) {
+        finishSwipe();
+        onDelete();
+      } else {
+        Animated.timing(translateX, {
+          toValue: 0,
+          duration: 150,
+          useNativeDriver: true,
+        }).start(finishSwipe);
+      }
+    },
+  });
+
+  return (
+    <View style={[styles.container, style]}>
+      {isSwiping && (
+        <View style={styles.background}>
+          <Typography variant="strong" color={COLORS.onAccent}>
+            {t('sheetEditor.deleteLine')}
+          </Typography>
+        </View>
+      )}
+      <GestureDetector gesture={gesture} touchAction="pan-y">
+        <Animated.View style={{transform: [{translateX}]}}>
+          {children}
+        </Animated.View>
+      </GestureDetector>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  container: {overflow: 'hidden'},
+  background: {
+    position: 'absolute',
+    inset: 0,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: 20,
+    backgroundColor: COLORS.danger,
+  },
+});
