@@ -1,5 +1,5 @@
 import {compileSchedule} from './compileSchedule';
-import {listWholeMinutePositions} from './possibles';
+import {listWholeMinutePositions} from './wholeMinutePositions';
 
 /**
  * Compiles a valid sheet once per ride. A course is the sheet's schedule plus

@@ -1,6 +1,5 @@
-import {RANGES} from '../constants/limits';
 import {searchLastIndex} from '../utils/binarySearch';
-import {hasPassed, hasReached, isWholeMinute} from './precision';
+import {hasPassed, hasReached} from './precision';
 import {
   findLastBreak,
   getDueSec,
@@ -17,39 +16,11 @@ import {
 // after the start.
 const CLEAR_MILES = 3;
 
-const isDueOnWholeMinute = (schedule, position) => {
-  const lastBreak = findLastBreak(schedule, position);
-  const isBreakStart = lastBreak && !hasPassed(position, lastBreak.start);
-  if (isBreakStart && isWholeMinute(lastBreak.arrivalSec)) {
-    return true;
-  }
-  const isSkipped = lastBreak && !hasReached(position, lastBreak.end);
-  return !isSkipped && isWholeMinute(getDueSec(schedule, position));
-};
-
-/** Lists the positions on a whole tenth that are due on a whole minute. */
-export const listWholeMinutePositions = schedule => {
-  const positions = [];
-  for (const {start, endMileage} of schedule.loops) {
-    const lastMileage = endMileage ?? RANGES.mileage.max;
-    for (let tenths = 0; hasReached(lastMileage, tenths / 10); tenths++) {
-      const position = start + tenths / 10;
-      if (
-        hasReached(position, CLEAR_MILES) &&
-        isDueOnWholeMinute(schedule, position)
-      ) {
-        positions.push(position);
-      }
-    }
-  }
-  return positions;
-};
-
 const findPossiblePosition = (course, minPosition) => {
   const {wholeMinutePositions} = course;
   if (wholeMinutePositions) {
     const lastPassedIndex = searchLastIndex(wholeMinutePositions, position =>
-      hasPassed(minPosition, position),
+      hasPassed(Math.max(minPosition, CLEAR_MILES), position),
     );
     return wholeMinutePositions[lastPassedIndex + 1] ?? null;
   }

@@ -1,6 +1,6 @@
 import {buildLoopEnd, buildSheet, buildSpeed} from '../support/builders';
 import {buildSession} from '../support/buildSession';
-import {expectHidden, expectVisible, setUpBrowser} from './setUpBrowser';
+import {expectVisible, setUpBrowser} from './setUpBrowser';
 
 const {launchApp} = setUpBrowser();
 

@@ -38,3 +38,8 @@ body,
   pointer-events: none !important;
   opacity: 0;
 }
+
+/* A multiline input grows with its text, as on a phone. */
+#app textarea {
+  field-sizing: content;
+}

@@ -38,7 +38,7 @@ export const CountdownDial = ({width, height}) => {
           {t(`dashboard.countdown.${state}`)}
         </RideText>
         <FittedFigure
-          text={formatDuration(remainingSec)}
+          selectText={({countdown}) => formatDuration(countdown)}
           template="0:00"
           textAlign="center"
           testID="countdown"

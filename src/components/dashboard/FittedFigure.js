@@ -1,5 +1,6 @@
 import {StyleSheet, View} from 'react-native';
 import {RIDE_COLORS} from '../../constants/theme';
+import {useReadout} from '../../contexts/RideContext';
 import {useLayoutSize} from '../../hooks/useLayoutSize';
 import {RideText} from './RideText';
 
@@ -22,17 +23,18 @@ const estimateEmWidth = text =>
   );
 
 /**
- * Shows `text` as large as its box allows. The size is constant for any text
- * up to the width of `template`, so that changing digits do not resize it.
+ * Shows `selectText(readout)` as large as its box allows, and renders only when
+ * that text changes. The size is constant up to the width of `template`.
  */
 export const FittedFigure = ({
-  text,
+  selectText,
   template,
   unit = '',
   color = RIDE_COLORS.figure,
   textAlign = 'right',
   testID,
 }) => {
+  const text = useReadout(selectText);
   const [{width, height}, handleLayout] = useLayoutSize();
   const emWidth = Math.max(estimateEmWidth(text), estimateEmWidth(template));
   const unitWidth = unit.length * UNIT_CHARACTER_WIDTH;

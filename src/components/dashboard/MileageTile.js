@@ -7,15 +7,21 @@ import {TouchTarget} from '../TouchTarget';
 import {FigureTile} from './FigureTile';
 import {MileageKeypadModal} from './MileageKeypadModal';
 
-const MileageControl = ({onOpenKeypad}) => {
-  const {loops, swipeMileage} = useRide();
-  const text = useReadout(({mileage}) => formatMileage(mileage));
-  const loop = useReadout(readout => readout.loop);
-  const label =
-    loops.length > 1
-      ? t('dashboard.loopMileage', {number: loop + 1})
-      : t('dashboard.mileage');
+const LABEL = t('dashboard.mileage');
 
+const ACCESSIBILITY_ACTIONS = ['increment', 'decrement', 'activate'].map(
+  name => ({
+    name,
+    label: t(`dashboard.mileageActions.${name}`),
+  }),
+);
+
+const selectMileage = ({mileage}) => formatMileage(mileage);
+
+/** Opens the keypad on a long press, and gives screen readers the swipes. */
+const MileageControl = ({onOpenKeypad, children}) => {
+  const {swipeMileage} = useRide();
+  const mileageText = useReadout(selectMileage);
   const actionHandlers = {
     increment: () => swipeMileage(1),
     decrement: () => swipeMileage(-1),
@@ -25,35 +31,39 @@ const MileageControl = ({onOpenKeypad}) => {
   return (
     <TouchTarget
       role="slider"
-      aria-label={t('dashboard.mileage')}
-      aria-valuetext={text}
-      accessibilityActions={Object.keys(actionHandlers).map(name => ({
-        name,
-        label: t(`dashboard.mileageActions.${name}`),
-      }))}
+      aria-label={LABEL}
+      aria-valuetext={mileageText}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={event =>
         actionHandlers[event.nativeEvent.actionName]()
       }
       onLongPress={onOpenKeypad}
       style={styles.tile}
     >
-      <FigureTile
-        label={label}
-        hint={t('dashboard.typeMileageHint')}
-        text={text}
-        template="000.00"
-        isAccessible={false}
-        testID="mileage"
-      />
+      {children}
     </TouchTarget>
   );
 };
 
 export const MileageTile = () => {
+  const {loops} = useRide();
+  const loop = useReadout(readout => readout.loop);
   const [isKeypadOpen, setIsKeypadOpen] = useState(false);
+  const label =
+    loops.length > 1 ? t('dashboard.loopMileage', {number: loop + 1}) : LABEL;
+
   return (
     <>
-      <MileageControl onOpenKeypad={() => setIsKeypadOpen(true)} />
+      <MileageControl onOpenKeypad={() => setIsKeypadOpen(true)}>
+        <FigureTile
+          label={label}
+          hint={t('dashboard.typeMileageHint')}
+          selectText={selectMileage}
+          template="000.00"
+          isAccessible={false}
+          testID="mileage"
+        />
+      </MileageControl>
       <MileageKeypadModal
         isVisible={isKeypadOpen}
         onClose={() => setIsKeypadOpen(false)}

@@ -4,74 +4,66 @@ import {padTwoDigits} from '../../utils/dates';
 import {NO_VALUE, formatMileage} from '../../utils/format';
 import {FigureTile} from './FigureTile';
 
-// Each tile selects its own text, so a readout renders only those that changed.
+const selectKeySeconds = ({keySeconds}) => padTwoDigits(keySeconds);
 
-export const KeySecondsTile = () => {
-  const text = useReadout(({keySeconds}) => padTwoDigits(keySeconds));
-  return (
-    <FigureTile
-      label={t('dashboard.keySeconds')}
-      text={text}
-      template="00"
-      testID="key-seconds"
-    />
-  );
-};
+const selectNextPossible = ({nextPossible}) =>
+  nextPossible === null ? NO_VALUE : formatMileage(nextPossible);
 
-export const NextPossibleTile = () => {
-  const text = useReadout(({nextPossible}) =>
-    nextPossible === null ? NO_VALUE : formatMileage(nextPossible),
-  );
-  return (
-    <FigureTile
-      label={t('dashboard.nextPossible')}
-      text={text}
-      template="000.00"
-      testID="next-possible"
-    />
-  );
-};
+const selectNextBreak = ({nextBreak}) =>
+  nextBreak ? formatMileage(nextBreak.atMileage) : NO_VALUE;
+
+const selectSheetSpeed = ({sheetMph}) => String(sheetMph);
+
+const selectActualSpeed = ({signal, speedMph}) =>
+  signal === 'none' ? NO_VALUE : String(Math.round(speedMph));
+
+export const KeySecondsTile = () => (
+  <FigureTile
+    label={t('dashboard.keySeconds')}
+    selectText={selectKeySeconds}
+    template="00"
+    testID="key-seconds"
+  />
+);
+
+export const NextPossibleTile = () => (
+  <FigureTile
+    label={t('dashboard.nextPossible')}
+    selectText={selectNextPossible}
+    template="000.00"
+    testID="next-possible"
+  />
+);
 
 export const NextBreakTile = () => {
   const type = useReadout(({nextBreak}) => nextBreak?.type ?? 'reset');
-  const text = useReadout(({nextBreak}) =>
-    nextBreak ? formatMileage(nextBreak.atMileage) : NO_VALUE,
-  );
   const label = t('dashboard.nextBreak', {type: t(`lineTypes.${type}`)});
   return (
     <FigureTile
       label={label}
-      text={text}
+      selectText={selectNextBreak}
       template="000.00"
       testID="next-break"
     />
   );
 };
 
-export const SheetSpeedTile = () => {
-  const text = useReadout(({sheetMph}) => String(sheetMph));
-  return (
-    <FigureTile
-      label={t('dashboard.sheetSpeed')}
-      text={text}
-      template="000"
-      unit={t('units.mph')}
-      testID="sheet-speed"
-    />
-  );
-};
+export const SheetSpeedTile = () => (
+  <FigureTile
+    label={t('dashboard.sheetSpeed')}
+    selectText={selectSheetSpeed}
+    template="000"
+    unit={t('units.mph')}
+    testID="sheet-speed"
+  />
+);
 
-export const ActualSpeedTile = () => {
-  const text = useReadout(({signal, speedMph}) =>
-    signal === 'none' ? NO_VALUE : String(Math.round(speedMph)),
-  );
-  return (
-    <FigureTile
-      label={t('dashboard.actualSpeed')}
-      text={text}
-      template="000"
-      unit={t('units.mph')}
-      testID="actual-speed"
-    />
-  );
-};
+export const ActualSpeedTile = () => (
+  <FigureTile
+    label={t('dashboard.actualSpeed')}
+    selectText={selectActualSpeed}
+    template="000"
+    unit={t('units.mph')}
+    testID="actual-speed"
+  />
+);

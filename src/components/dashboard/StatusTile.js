@@ -18,7 +18,6 @@ const getCapitalsStyle = fontSize => ({
 
 export const StatusTile = ({width, height}) => {
   const status = useReadout(readout => readout.status);
-  const secondsText = useReadout(formatStatusSeconds);
   const canGo = useReadout(({go}) => go);
   const isMileageHeld = useReadout(({signal}) => signal === 'none');
 
@@ -62,7 +61,7 @@ export const StatusTile = ({width, height}) => {
         )}
       </View>
       <FittedFigure
-        text={secondsText}
+        selectText={formatStatusSeconds}
         template="+00"
         color={RIDE_COLORS.onStatus}
         textAlign="center"

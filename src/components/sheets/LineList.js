@@ -1,12 +1,8 @@
-import {FlashList} from '@shopify/flash-list';
 import {StyleSheet, View} from 'react-native';
-import {SIZES} from '../../constants/theme';
 import {t} from '../../i18n';
+import {PageList} from '../PageList';
 import {Typography} from '../Typography';
 import {LineRow} from './LineRow';
-
-// Two rows beyond the viewport; the default mounts a second screenful on opening.
-const DRAW_DISTANCE = 120;
 
 const GroupHeading = ({title, columnLabel}) => (
   <View style={styles.heading}>
@@ -50,23 +46,18 @@ export const LineList = ({ref, header, rows, ...rowProps}) => {
   };
 
   return (
-    <FlashList
+    <PageList
       ref={ref}
       data={rows}
-      drawDistance={DRAW_DISTANCE}
       keyExtractor={row => row.line.id}
       renderItem={renderRow}
       ListHeaderComponent={header}
       ListEmptyComponent={EmptyLineList}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      maintainVisibleContentPosition={{disabled: true}}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  content: {padding: SIZES.gutter},
   heading: {
     flexDirection: 'row',
     alignItems: 'baseline',

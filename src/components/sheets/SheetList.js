@@ -1,11 +1,10 @@
-import {FlashList} from '@shopify/flash-list';
 import {useMemo} from 'react';
 import {StyleSheet} from 'react-native';
-import {SIZES} from '../../constants/theme';
 import {useDevices} from '../../contexts/DevicesContext';
 import {t} from '../../i18n';
 import {partitionSheets} from '../../sheets/sheets';
 import {formatIsoDate} from '../../utils/dates';
+import {PageList} from '../PageList';
 import {Typography} from '../Typography';
 import {SheetCard} from './SheetCard';
 
@@ -34,18 +33,15 @@ export const SheetList = ({sheets, header, ...cardProps}) => {
   );
 
   return (
-    <FlashList
+    <PageList
       data={[...upcoming, ...past]}
       keyExtractor={sheet => sheet.id}
       renderItem={renderSheet}
       ListHeaderComponent={header}
-      contentContainerStyle={styles.content}
-      maintainVisibleContentPosition={{disabled: true}}
     />
   );
 };
 
 const styles = StyleSheet.create({
-  content: {padding: SIZES.gutter},
   heading: {paddingVertical: 12},
 });
