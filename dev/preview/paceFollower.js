@@ -8,19 +8,24 @@ const CREEP_MPH = 3.6;
 
 /** Learns the active ride by observing `storage`, and reports its scheduled speed. */
 export const createPaceFollower = storage => {
-  const storedValues = {};
+  const entries = new Map();
   const schedules = new WeakMap();
 
-  const recordValue = (key, text) => {
+  /** Parses on first use, so that a save costs the app no extra time. */
+  const readValue = key => {
+    const entry = entries.get(key);
     try {
-      storedValues[key] = JSON.parse(text).data;
+      entry.value = entry.value ?? JSON.parse(entry.text).data;
+      return entry.value;
     } catch {
-      storedValues[key] = null;
+      return null;
     }
   };
 
   const getPaceMph = deviceTime => {
-    const {session, settings, sheets} = storedValues;
+    const [session, settings, sheets] = ['session', 'settings', 'sheets'].map(
+      readValue,
+    );
     const sheet = session && sheets?.find(({id}) => id === session.sheetId);
     if (!sheet) {
       return 0;
@@ -42,11 +47,11 @@ export const createPaceFollower = storage => {
       ...storage,
       getItem: async key => {
         const text = await storage.getItem(key);
-        recordValue(key, text);
+        entries.set(key, {text});
         return text;
       },
       setItem: (key, text) => {
-        recordValue(key, text);
+        entries.set(key, {text});
         return storage.setItem(key, text);
       },
     },

@@ -2,6 +2,7 @@ import {useEffect, useRef, useState} from 'react';
 import {AccessibilityInfo, Animated, StyleSheet, View} from 'react-native';
 import {NotifierRoot} from 'react-native-notifier';
 import {COLORS, RADII, RIDE_COLORS} from '../constants/theme';
+import {useIsInitialRender} from '../hooks/useIsInitialRender';
 import {Typography} from './Typography';
 
 const DEFAULT_DURATION_MS = 6000;
@@ -55,6 +56,7 @@ const getContainerStyle = translateY => ({
  */
 export const ToastHost = ({toast, rideHeight}) => {
   const notifierRef = useRef(null);
+  const isInitialRender = useIsInitialRender();
   const [isShown, setIsShown] = useState(false);
 
   useEffect(() => {
@@ -67,9 +69,13 @@ export const ToastHost = ({toast, rideHeight}) => {
         onPress: toast.action?.onPress,
       });
     } else {
-      notifierRef.current.clearQueue(true);
+      notifierRef.current?.clearQueue(true);
     }
   }, [toast]);
+
+  if (isInitialRender && !toast) {
+    return null;
+  }
 
   // The notifier keeps a hidden toast mounted off screen.
   return (

@@ -1,8 +1,12 @@
 import {StyleSheet, View} from 'react-native';
+import {useIsInitialRender} from '../../hooks/useIsInitialRender';
 import {t} from '../../i18n';
 import {PageList} from '../PageList';
 import {Typography} from '../Typography';
 import {LineRow} from './LineRow';
+
+// No more rows fit under the header, so the rest can mount after the screen shows.
+const INITIAL_ROW_COUNT = 5;
 
 const GroupHeading = ({title, columnLabel}) => (
   <View style={styles.heading}>
@@ -22,6 +26,7 @@ const EmptyLineList = () => (
 
 /** The rows of proofreadLines under `header`, grouped by loop. */
 export const LineList = ({ref, header, rows, ...rowProps}) => {
+  const isInitialRender = useIsInitialRender();
   const hasLoops = rows.some(({line}) => line.type === 'newLoop');
 
   const renderRow = ({item: row, index}) => {
@@ -40,7 +45,13 @@ export const LineList = ({ref, header, rows, ...rowProps}) => {
             columnLabel={t('sheetEditor.due')}
           />
         )}
-        <LineRow row={row} isFirst={isFirst} isLast={isLast} {...rowProps} />
+        <LineRow
+          row={row}
+          isFirst={isFirst}
+          isLast={isLast}
+          isSwipeable={!isInitialRender}
+          {...rowProps}
+        />
       </>
     );
   };
@@ -48,7 +59,7 @@ export const LineList = ({ref, header, rows, ...rowProps}) => {
   return (
     <PageList
       ref={ref}
-      data={rows}
+      data={isInitialRender ? rows.slice(0, INITIAL_ROW_COUNT) : rows}
       keyExtractor={row => row.line.id}
       renderItem={renderRow}
       ListHeaderComponent={header}

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {RADII} from '../../constants/theme';
 import {t} from '../../i18n';
 import {TouchTarget} from '../TouchTarget';
@@ -7,13 +7,15 @@ import {LineSummary} from './LineSummary';
 import {SwipeToDelete} from './SwipeToDelete';
 
 export const LineRow = memo(
-  ({row, keyTime, isFirst, isLast, onEdit, onDelete}) => {
+  ({row, keyTime, isFirst, isLast, isSwipeable, onEdit, onDelete}) => {
+    const Container = isSwipeable ? SwipeToDelete : View;
     const deleteLine = () => onDelete(row.line);
 
     return (
-      <SwipeToDelete
+      <Container
         onDelete={deleteLine}
         style={[
+          styles.row,
           isFirst && styles.first,
           isLast ? styles.last : styles.separated,
         ]}
@@ -28,12 +30,13 @@ export const LineRow = memo(
         >
           <LineSummary row={row} keyTime={keyTime} />
         </TouchTarget>
-      </SwipeToDelete>
+      </Container>
     );
   },
 );
 
 const styles = StyleSheet.create({
+  row: {overflow: 'hidden'},
   first: {borderTopLeftRadius: RADII.card, borderTopRightRadius: RADII.card},
   last: {
     borderBottomLeftRadius: RADII.card,

@@ -43,7 +43,7 @@ export const SwipeToDelete = ({onDelete, style, children}) => {
   });
 
   return (
-    <View style={[styles.container, style]}>
+    <View style={style}>
       {isSwiping && (
         <View style={styles.background}>
           <Typography variant="strong" color={COLORS.onAccent}>
@@ -61,7 +61,6 @@ export const SwipeToDelete = ({onDelete, style, children}) => {
 };
 
 const styles = StyleSheet.create({
-  container: {overflow: 'hidden'},
   background: {
     position: 'absolute',
     inset: 0,
