@@ -94,7 +94,7 @@ const parseSheet = (ride, keyAt, location) => {
 };
 
 /** Validates one ride and fills in its defaults. `location` prefixes errors. */
-export const parseRide = (input, location) => {
+const parseRide = (input, location) => {
   const ride = parseOrThrow(RideSchema, input, location);
   const keyAt = new Date(`${ride.date}T${ride.sheet.keyTime}`).getTime();
   return {

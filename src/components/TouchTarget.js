@@ -4,7 +4,7 @@ import {SIZES} from '../constants/theme';
 /** A Pressable with the minimum touch size and pressed feedback. */
 export const TouchTarget = ({style, ...pressableProps}) => (
   <Pressable
-    role="button"
+    accessibilityRole="button"
     style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
     {...pressableProps}
   />

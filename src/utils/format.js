@@ -2,7 +2,7 @@ import {SECONDS_PER_HOUR, SECONDS_PER_MINUTE} from '../constants/units';
 import {floorSeconds, truncateMileage} from '../timing/precision';
 import {formatHourMinute, padTwoDigits, parseHourMinute} from './dates';
 
-export const MINUS_SIGN = '−';
+const MINUS_SIGN = '−';
 export const NO_VALUE = '–';
 
 const HOURS_PER_DAY = 24;

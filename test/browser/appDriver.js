@@ -100,10 +100,13 @@ const createDriver = (page, devTools) => {
       await dispatchTouch('touchEnd');
       await waitForFrames();
     },
-    /** Presses `locator` until `waitForRelease` resolves. */
+    /** Presses `locator` until `waitForRelease(moveFinger)` resolves. */
     hold: async (locator, waitForRelease, releaseType = 'touchCancel') => {
-      await dispatchTouch('touchStart', await findCenter(locator));
-      await waitForRelease();
+      const {x, y} = await findCenter(locator);
+      await dispatchTouch('touchStart', {x, y});
+      await waitForRelease((deltaX, deltaY) =>
+        dispatchTouch('touchMove', {x: x + deltaX, y: y + deltaY}),
+      );
       await dispatchTouch(releaseType);
     },
     openKeypad: () =>

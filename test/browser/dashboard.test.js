@@ -138,3 +138,11 @@ describe('the warning border', () => {
     ).toBe(1);
   });
 });
+
+test('a hold on Zero survives a finger that slides', async () => {
+  const app = await openDashboard();
+  await app.hold(app.getButton('Zero'), async moveFinger => {
+    await moveFinger(0, 20);
+    await expectVisible(app.getButton('Set to 0.00'));
+  });
+});

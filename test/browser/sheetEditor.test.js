@@ -16,7 +16,8 @@ const LINES = [buildSpeed(0, 24), buildReset(10, 12), buildSpeed(16.4, 18)];
 const openEditor = async (lines = LINES) => {
   const app = await launchApp({stored: {sheets: [buildSheet(lines)]}});
   await app.tap(/^Open Pine Hill/);
-  await expectVisible(app.getButton(/^0\.00 Speed 24/));
+  // Rows mount again, with their swipe handlers, after the first frame.
+  await expectVisible(app.page.locator('[style*=pan-y]').first());
   return app;
 };
 

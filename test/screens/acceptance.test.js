@@ -139,7 +139,8 @@ test('11. 15 s without fixes show NO SIGNAL, hold the mileage and keep the clock
 test('12. a confirmed Zero clears the mileage and the next possible, and keeps the check', async () => {
   const app = await renderRide({mileage: 30});
   await pressControl('Check passed');
-  fireEvent(screen.getByRole('button', {name: 'Zero'}), 'longPress');
+  fireEvent(screen.getByRole('button', {name: 'Zero'}), 'pressIn');
+  await runAndSettle(() => jest.advanceTimersByTime(2000));
   await pressControl('Set to 0.00');
   expectFigure('mileage', '0.00');
   expectFigure('next-possible', '0.00');

@@ -5,7 +5,7 @@ import {getDueSec, getGroundMiles} from '../../src/timing/schedule';
 const BISECTION_STEP_COUNT = 45;
 
 /** The ground miles covered after `elapsedSec` by a rider exactly on schedule. */
-export const getScheduledGroundMiles = (schedule, elapsedSec) => {
+const getScheduledGroundMiles = (schedule, elapsedSec) => {
   let low = 0;
   let high =
     (Math.max(0, elapsedSec) * RANGES.avgMph.max) / SECONDS_PER_HOUR +

@@ -1,12 +1,14 @@
 import {useState} from 'react';
 import {StyleSheet} from 'react-native';
 import {useReadout, useRide} from '../../contexts/RideContext';
+import {useHoldHandlers} from '../../hooks/useHoldHandlers';
 import {t} from '../../i18n';
 import {formatMileage} from '../../utils/format';
 import {TouchTarget} from '../TouchTarget';
 import {FigureTile} from './FigureTile';
 import {MileageKeypadModal} from './MileageKeypadModal';
 
+const HOLD_MS = 500;
 const LABEL = t('dashboard.mileage');
 
 const ACCESSIBILITY_ACTIONS = ['increment', 'decrement', 'activate'].map(
@@ -22,6 +24,7 @@ const selectMileage = ({mileage}) => formatMileage(mileage);
 const MileageControl = ({onOpenKeypad, children}) => {
   const {swipeMileage} = useRide();
   const mileageText = useReadout(selectMileage);
+  const holdHandlers = useHoldHandlers(HOLD_MS, onOpenKeypad);
   const actionHandlers = {
     increment: () => swipeMileage(1),
     decrement: () => swipeMileage(-1),
@@ -30,14 +33,15 @@ const MileageControl = ({onOpenKeypad, children}) => {
 
   return (
     <TouchTarget
-      role="slider"
+      // iOS gives role="slider" no adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={LABEL}
       aria-valuetext={mileageText}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={event =>
         actionHandlers[event.nativeEvent.actionName]()
       }
-      onLongPress={onOpenKeypad}
+      {...holdHandlers}
       style={styles.tile}
     >
       {children}

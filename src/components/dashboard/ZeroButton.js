@@ -9,6 +9,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import {COLORS, RADII, RIDE_COLORS, SIZES} from '../../constants/theme';
 import {useRide} from '../../contexts/RideContext';
+import {useHoldHandlers} from '../../hooks/useHoldHandlers';
 import {t} from '../../i18n';
 import {ConfirmationModal} from '../ConfirmationModal';
 import {RideText} from './RideText';
@@ -35,6 +36,18 @@ export const ZeroButton = () => {
     setIsAsking(true);
   };
 
+  const holdHandlers = useHoldHandlers(HOLD_MS, askToZero);
+
+  const startHold = () => {
+    holdHandlers.onPressIn();
+    progress.set(withTiming(1, HOLD_TIMING));
+  };
+
+  const cancelHold = () => {
+    holdHandlers.onPressOut();
+    progress.set(0);
+  };
+
   return (
     <>
       <Pressable
@@ -42,10 +55,8 @@ export const ZeroButton = () => {
         aria-label={t('dashboard.zero')}
         accessibilityActions={[{name: 'activate'}]}
         onAccessibilityAction={askToZero}
-        delayLongPress={HOLD_MS}
-        onPressIn={() => progress.set(withTiming(1, HOLD_TIMING))}
-        onPressOut={() => progress.set(0)}
-        onLongPress={askToZero}
+        onPressIn={startHold}
+        onPressOut={cancelHold}
         style={styles.button}
       >
         <Animated.View

@@ -8,29 +8,35 @@ import {SwipeToDelete} from './SwipeToDelete';
 
 export const LineRow = memo(
   ({row, keyTime, isFirst, isLast, isSwipeable, onEdit, onDelete}) => {
-    const Container = isSwipeable ? SwipeToDelete : View;
     const deleteLine = () => onDelete(row.line);
 
+    const content = (
+      <TouchTarget
+        testID="line-row"
+        accessibilityActions={[
+          {name: 'delete', label: t('sheetEditor.deleteLine')},
+        ]}
+        onAccessibilityAction={deleteLine}
+        onPress={() => onEdit(row.line)}
+      >
+        <LineSummary row={row} keyTime={keyTime} />
+      </TouchTarget>
+    );
+
     return (
-      <Container
-        onDelete={deleteLine}
+      <View
         style={[
           styles.row,
           isFirst && styles.first,
           isLast ? styles.last : styles.separated,
         ]}
       >
-        <TouchTarget
-          testID="line-row"
-          accessibilityActions={[
-            {name: 'delete', label: t('sheetEditor.deleteLine')},
-          ]}
-          onAccessibilityAction={deleteLine}
-          onPress={() => onEdit(row.line)}
-        >
-          <LineSummary row={row} keyTime={keyTime} />
-        </TouchTarget>
-      </Container>
+        {isSwipeable ? (
+          <SwipeToDelete onDelete={deleteLine}>{content}</SwipeToDelete>
+        ) : (
+          content
+        )}
+      </View>
     );
   },
 );

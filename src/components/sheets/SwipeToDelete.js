@@ -12,7 +12,7 @@ const DELETE_DISTANCE = 90;
  * Calls `onDelete` after a swipe to the left. It has no open state, so a list
  * can recycle it, and it mounts several times faster than a Swipeable.
  */
-export const SwipeToDelete = ({onDelete, style, children}) => {
+export const SwipeToDelete = ({onDelete, children}) => {
   const [translateX] = useState(() => new Animated.Value(0));
   const [isSwiping, setIsSwiping] = useState(false);
 
@@ -43,7 +43,7 @@ export const SwipeToDelete = ({onDelete, style, children}) => {
   });
 
   return (
-    <View style={style}>
+    <>
       {isSwiping && (
         <View style={styles.background}>
           <Typography variant="strong" color={COLORS.onAccent}>
@@ -52,15 +52,16 @@ export const SwipeToDelete = ({onDelete, style, children}) => {
         </View>
       )}
       <GestureDetector gesture={gesture} touchAction="pan-y">
-        <Animated.View style={{transform: [{translateX}]}}>
+        <Animated.View style={[styles.foreground, {transform: [{translateX}]}]}>
           {children}
         </Animated.View>
       </GestureDetector>
-    </View>
+    </>
   );
 };
 
 const styles = StyleSheet.create({
+  foreground: {backgroundColor: COLORS.surface},
   background: {
     position: 'absolute',
     inset: 0,
