@@ -6,6 +6,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import {COLORS, RADII, RIDE_COLORS, SIZES} from '../constants/theme';
+import {useIsLandscape} from '../hooks/useIsLandscape';
 import {Typography} from './Typography';
 
 const ANIMATION_MS = 160;
@@ -20,9 +21,10 @@ const AnimatedSheet = ({
 }) => {
   const insets = useSafeAreaInsets();
   const {width, height} = useSafeAreaFrame();
+  const isLandscape = useIsLandscape();
   const margins = {
     marginTop: insets.top,
-    marginLeft: width > height && !isWide ? width / 2 : insets.left,
+    marginLeft: isLandscape && !isWide ? width / 2 : insets.left,
     marginRight: insets.right,
   };
 

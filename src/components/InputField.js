@@ -1,6 +1,6 @@
 import {useState} from 'react';
 import {StyleSheet, TextInput} from 'react-native';
-import {COLORS, TEXT_STYLES} from '../constants/theme';
+import {TEXT_STYLES} from '../constants/theme';
 import {FieldFrame} from './FieldFrame';
 import {Typography} from './Typography';
 
@@ -18,7 +18,6 @@ export const InputField = ({label, unit, error, onBlur, ...inputProps}) => {
         aria-label={label}
         autoCorrect={false}
         maxFontSizeMultiplier={1.5}
-        placeholderTextColor={COLORS.muted}
         returnKeyType="done"
         selectTextOnFocus={!isFocused && inputProps.value !== ''}
         onFocus={() => setIsFocused(true)}

@@ -1,8 +1,6 @@
 import * as v from 'valibot';
 import {RANGES} from '../constants/limits';
-
-const createRangeSchema = ({min, max}) =>
-  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
+import {createRangeSchema} from '../utils/rangeSchema';
 
 const IdSchema = v.pipe(v.string(), v.nonEmpty());
 const LoopSchema = v.pipe(v.number(), v.integer(), v.minValue(0));

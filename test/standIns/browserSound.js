@@ -1,15 +1,10 @@
+import {CUE_FILE_NAMES} from '../../src/assets/sounds/soundFiles';
 import {createSoundStandIn} from './devices';
-
-const CUE_FILES = {
-  early: 'beep_early.wav',
-  onTime: 'beep_on_time.wav',
-  minute: 'beep_minute.wav',
-};
 
 /** Stand-in for src/devices/sound.js that plays the app's files from `baseUrl`. */
 export const createBrowserSound = baseUrl => {
   const players = Object.fromEntries(
-    Object.entries(CUE_FILES).map(([cue, fileName]) => [
+    Object.entries(CUE_FILE_NAMES).map(([cue, fileName]) => [
       cue,
       new Audio(baseUrl + fileName),
     ]),

@@ -20,10 +20,7 @@ export const MinuteBar = () => {
       <View style={[styles.segment, styles.margin]} />
       <View style={[styles.segment, styles.minute]} />
       <View style={[styles.segment, styles.margin]} />
-      <View
-        testID="minute-marker"
-        style={[styles.marker, {left: `${markerPercent}%`}]}
-      />
+      <View style={[styles.marker, {left: `${markerPercent}%`}]} />
     </View>
   );
 };

@@ -59,10 +59,7 @@ export const ZeroButton = () => {
         onPressOut={cancelHold}
         style={styles.button}
       >
-        <Animated.View
-          testID="zero-progress"
-          style={[styles.fill, fillStyle]}
-        />
+        <Animated.View style={[styles.fill, fillStyle]} />
         <RideText variant="section">{t('dashboard.zero')}</RideText>
         <RideText variant="hint">{t('dashboard.zeroHint')}</RideText>
       </Pressable>

@@ -9,8 +9,8 @@ const ACTIVATION_DISTANCE = 12;
 const DELETE_DISTANCE = 90;
 
 /**
- * Calls `onDelete` after a swipe to the left. It has no open state, so a list
- * can recycle it, and it mounts several times faster than a Swipeable.
+ * Calls `onDelete` after a swipe to the left. Unlike a Swipeable it has no open
+ * state, so a list can recycle it.
  */
 export const SwipeToDelete = ({onDelete, children}) => {
   const [translateX] = useState(() => new Animated.Value(0));

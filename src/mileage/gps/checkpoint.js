@@ -1,4 +1,5 @@
 import * as v from 'valibot';
+import {createRangeSchema} from '../../utils/rangeSchema';
 import {MAX_ACCURACY_METERS, MAX_SPEED_MPS} from './gates';
 import {SPAN_SECONDS} from './trailProfile';
 
@@ -6,31 +7,31 @@ import {SPAN_SECONDS} from './trailProfile';
 // limit of a reported one.
 const MAX_DERIVED_SPEED_MPS = 3 * MAX_SPEED_MPS;
 
-const createRangeSchema = (min, max) =>
-  v.pipe(v.number(), v.minValue(min), v.maxValue(max));
-
 const finiteSchema = v.pipe(v.number(), v.finite());
-const nonNegativeSchema = createRangeSchema(0, Number.MAX_SAFE_INTEGER);
+const nonNegativeSchema = createRangeSchema({
+  min: 0,
+  max: Number.MAX_SAFE_INTEGER,
+});
 
 const createMomentsSchema = (min, max) =>
   v.object({
     weight: nonNegativeSchema,
-    mean: createRangeSchema(min, max),
-    variance: createRangeSchema(0, (max - min) ** 2),
+    mean: createRangeSchema({min, max}),
+    variance: createRangeSchema({min: 0, max: (max - min) ** 2}),
   });
 
 const checkpointSchema = v.object({
   anchor: v.object({
     fix: v.object({
-      latitude: createRangeSchema(-90, 90),
-      longitude: createRangeSchema(-180, 180),
-      accuracy: createRangeSchema(0, MAX_ACCURACY_METERS),
-      speed: v.nullable(createRangeSchema(0, MAX_SPEED_MPS)),
+      latitude: createRangeSchema({min: -90, max: 90}),
+      longitude: createRangeSchema({min: -180, max: 180}),
+      accuracy: createRangeSchema({min: 0, max: MAX_ACCURACY_METERS}),
+      speed: v.nullable(createRangeSchema({min: 0, max: MAX_SPEED_MPS})),
       timestamp: finiteSchema,
       receivedAt: nonNegativeSchema,
       time: nonNegativeSchema,
     }),
-    speed: createRangeSchema(0, MAX_SPEED_MPS),
+    speed: createRangeSchema({min: 0, max: MAX_SPEED_MPS}),
     countedMeters: nonNegativeSchema,
   }),
   fixCount: nonNegativeSchema,

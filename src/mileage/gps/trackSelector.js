@@ -1,3 +1,4 @@
+import {clamp} from '../../utils/numbers';
 import {
   MAX_POSITION_ERROR_METERS,
   MAX_SPEED_MPS,
@@ -79,10 +80,7 @@ export const createTrackSelector = savedState => {
 
   const isPlausible = fix => {
     const speed = PLAUSIBLE_SPEED_RATIO * Math.max(track.speed, fix.speed ?? 0);
-    const speedLimit = Math.min(
-      Math.max(speed, ALWAYS_PLAUSIBLE_MPS),
-      MAX_SPEED_MPS,
-    );
+    const speedLimit = clamp(speed, ALWAYS_PLAUSIBLE_MPS, MAX_SPEED_MPS);
     return isReachable(getAnchorFix(), fix, speedLimit);
   };
 

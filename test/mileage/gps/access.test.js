@@ -1,4 +1,5 @@
 import {createLocationStandIn} from '../../standIns/location';
+import {flushPromises} from '../../standIns/virtualPhone';
 import {createHarness, startHarness} from './harness';
 
 const REFUSALS = [
@@ -6,8 +7,6 @@ const REFUSALS = [
   ['approximate', 'locationApproximate'],
   ['off', 'locationOff'],
 ];
-
-const flushPromises = () => new Promise(setImmediate);
 
 const returnToForeground = gps => gps.source.start({canPrompt: false});
 
